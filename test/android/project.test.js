@@ -1,0 +1,40 @@
+import appConfig from '../../app.json';
+import {listAppFiles, listElements, readAppFile} from './androidFiles';
+
+function listStringNames(valuesDirectory) {
+  return listElements(readAppFile(`src/main/res/${valuesDirectory}/strings.xml`), 'string')
+    .filter(({translatable}) => translatable !== 'false')
+    .map(({name}) => name);
+}
+
+test('MainActivity starts the component that app.json names', () => {
+  const source = readAppFile('src/main/java/com/sunspot/MainActivity.kt');
+
+  expect(source).toContain(`getMainComponentName(): String = "${appConfig.name}"`);
+});
+
+test.each(['de', 'es', 'fr', 'it', 'tr'])('the language %s has every string resource', language => {
+  expect(listStringNames(`values-${language}`)).toEqual(listStringNames('values'));
+});
+
+test('the release build is signed only with the upload key', () => {
+  const assignments = readAppFile('build.gradle').match(/\bsigningConfig\b.*/g);
+
+  expect(assignments).toEqual(['signingConfig = signingConfigs.findByName("upload")']);
+});
+
+test('the widget requests no periodic update', () => {
+  const widgetXml = readAppFile('src/main/res/xml/today_widget_info.xml');
+
+  const [provider] = listElements(widgetXml, 'appwidget-provider');
+
+  expect(provider['android:updatePeriodMillis']).toBe('0');
+});
+
+test('no Kotlin takes a wake lock or sets an alarm that wakes the phone', () => {
+  const wakingFiles = listAppFiles('src/main/java', '.kt').filter(fileName =>
+    /newWakeLock|_WAKEUP|setAlarmClock|AllowWhileIdle/.test(readAppFile(fileName)),
+  );
+
+  expect(wakingFiles).toEqual([]);
+});
