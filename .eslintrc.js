@@ -11,7 +11,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   env: {es2022: true},
-  ignorePatterns: ['android/', 'build/', 'coverage/'],
+  ignorePatterns: ['/android/', '/build/', '/coverage/'],
   overrides: [
     // Imports point one way: screens → services → engine. The last matching override applies.
     restrictImports(['index.js'], DEVELOPMENT_MODULES),
