@@ -1,0 +1,125 @@
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import Svg, {Line, Path, Rect} from 'react-native-svg';
+import {Adjustable} from '../../../components/Adjustable';
+import {AppText} from '../../../components/AppText';
+import {ANIMATION_DURATION_MS} from '../../../constants/theme';
+import {useSettings} from '../../../context/ServicesContext';
+import {useTheme} from '../../../context/ThemeContext';
+import {useTranslator} from '../../../context/TranslatorContext';
+import {useEasedValue} from '../../../hooks/useEasedValue';
+import {useLayoutWidth} from '../../../hooks/useLayoutWidth';
+import {clamp} from '../../../utils/clamp';
+import {createDragOrTapGesture} from '../../../utils/createDragGesture';
+import {createChartLayout} from '../chartLayout';
+import {DateAxis} from './DateAxis';
+
+const HEIGHT = 140;
+const MAX_BAR_RADIUS = 8;
+const LABEL_HEIGHT = 15;
+
+function Bars({layout}) {
+  const {colors} = useTheme();
+  const growth = useEasedValue(1, {durationMs: ANIMATION_DURATION_MS.chart, initialValue: 0});
+  const growthStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: (HEIGHT * (1 - growth.get())) / 2}, {scaleY: growth.get()}],
+  }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, growthStyle]}>
+      <Svg width="100%" height={HEIGHT}>
+        {layout.bars.map(({date, dayStat, x, y, height}) => (
+          <Rect
+            key={date}
+            x={x}
+            y={y}
+            width={layout.barWidth}
+            height={height}
+            rx={Math.min(MAX_BAR_RADIUS, layout.barWidth / 2, height / 2)}
+            fill={dayStat === null ? colors.border : colors.chart}
+          />
+        ))}
+      </Svg>
+    </Animated.View>
+  );
+}
+
+function ScaleLabel({text, y}) {
+  return (
+    <View className="absolute right-0" style={{top: y - LABEL_HEIGHT / 2}}>
+      <AppText variant="footnote" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+/** A tap or drag selects the nearest bar, so bars too thin to touch are still selectable. */
+export function BarChart({summary, selectedIndex, selectedText, onSelect}) {
+  const {t, formatMinutes} = useTranslator();
+  const {colors} = useTheme();
+  const {goalMin} = useSettings();
+  const [width, onLayout] = useLayoutWidth();
+  const {dates, dayStats} = summary;
+  const layout = createChartLayout({
+    dates,
+    dayStats,
+    currentGoalMin: goalMin,
+    width,
+    height: HEIGHT,
+  });
+
+  const selectIndex = index => onSelect(clamp(index, 0, dates.length - 1));
+  const selectBarAt = ({x}) => selectIndex(Math.floor(x / layout.slotWidth));
+  const gesture = createDragOrTapGesture({
+    testId: 'barChart',
+    onDrag: selectBarAt,
+    onRelease: selectBarAt,
+  });
+  const selectedX = (selectedIndex + 0.5) * layout.slotWidth;
+  const goalY = goalMin === null ? Infinity : layout.getY(goalMin);
+
+  return (
+    <View className="flex-row">
+      <View className="flex-1 gap-1.5">
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <Adjustable
+            label={t('log.chart')}
+            valueText={selectedText}
+            onStep={direction => selectIndex(selectedIndex + direction)}
+            onLayout={onLayout}
+          >
+            <Svg width="100%" height={HEIGHT}>
+              <Line x1={0} x2={width} y1={0.5} y2={0.5} stroke={colors.border} />
+              <Line
+                x1={selectedX}
+                x2={selectedX}
+                y1={0}
+                y2={HEIGHT - 2}
+                stroke={colors.text}
+                strokeWidth={1.5}
+              />
+            </Svg>
+            <Bars layout={layout} />
+            <View className="absolute inset-0">
+              <Svg width="100%" height={HEIGHT}>
+                <Path
+                  d={layout.goalPath}
+                  fill="none"
+                  stroke={colors.text}
+                  strokeOpacity={0.7}
+                  strokeDasharray={[4, 3]}
+                />
+              </Svg>
+            </View>
+          </Adjustable>
+        </GestureDetector>
+        <DateAxis dates={dates} selectedIndex={selectedIndex} />
+      </View>
+      <View aria-hidden className="w-12">
+        {goalY > LABEL_HEIGHT && <ScaleLabel text={formatMinutes(layout.scaleMin)} y={0} />}
+        {goalMin !== null && <ScaleLabel text={formatMinutes(goalMin)} y={goalY} />}
+      </View>
+    </View>
+  );
+}
