@@ -2,6 +2,7 @@ import {StyleSheet, Text} from 'react-native';
 
 const VARIANT_CLASSES = {
   display: 'font-reddit-bold text-[40px] leading-[46px]',
+  headline: 'font-reddit-bold text-[34px] leading-[39px]',
   title: 'font-reddit-bold text-[28px] leading-[34px]',
   header: 'font-reddit-bold text-[19px] leading-[25px]',
   label: 'font-reddit-semibold text-[16px] leading-[22px]',
@@ -22,7 +23,7 @@ const COLOR_CLASSES = {
 };
 
 // Text that is already large would break mid-word at a 200% font scale.
-const MAX_FONT_SCALES = {display: 1.3, title: 1.4, header: 1.6};
+const MAX_FONT_SCALES = {display: 1.3, headline: 1.3, title: 1.4, header: 1.6};
 
 /** `isCounter` selects tabular figures, so that the text does not shift as its digits change. */
 export function AppText({variant = 'body', color = 'text', isCounter, className = '', ...props}) {

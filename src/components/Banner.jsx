@@ -4,7 +4,6 @@ import {TINT_CLASSES} from '../constants/theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Icon} from './Icon';
-import {IconButton} from './IconButton';
 
 /** A notice with an optional action. `isStacked` puts it below the text, as does a lack of room. */
 export function Banner({
@@ -21,13 +20,13 @@ export function Banner({
   return (
     <View
       aria-live="polite"
-      className={`flex-row gap-3 rounded-card px-4 py-3.5 ${TINT_CLASSES[color]} ${className}`}
+      className={`flex-row flex-wrap items-center gap-3 rounded-card px-4 py-3.5 ${TINT_CLASSES[color]} ${className}`}
     >
-      <View className="pt-0.5">
-        <Icon name={icon} color={color} />
-      </View>
-      <View className="flex-1 flex-row flex-wrap items-center gap-3">
-        <View className={`shrink grow gap-0.5 ${isStacked ? 'basis-full' : 'basis-36'}`}>
+      <View className={`shrink grow flex-row gap-3 ${isStacked ? 'basis-full' : 'basis-44'}`}>
+        <View className="pt-px">
+          <Icon name={icon} color={color} />
+        </View>
+        <View className="flex-1 gap-0.5">
           {title && <AppText variant="control">{title}</AppText>}
           {body && (
             <AppText variant="caption" color="textMuted">
@@ -35,13 +34,11 @@ export function Banner({
             </AppText>
           )}
         </View>
-        {action && <Button isCompact className="shrink" {...action} />}
       </View>
       {onDismiss && (
-        <View className="-mr-4 -mt-3.5">
-          <IconButton isPlain icon="close" label={t('common.close')} onPress={onDismiss} />
-        </View>
+        <Button isCompact variant="text" label={t('common.close')} onPress={onDismiss} />
       )}
+      {action && <Button isCompact className={isStacked ? 'shrink grow' : 'shrink'} {...action} />}
     </View>
   );
 }

@@ -23,9 +23,10 @@ export const GRADIENT_STOPS_BY_STYLE = {
   ],
   corona: [
     {offset: 0, color: BLACK, opacity: 1},
-    {offset: 0.76, color: BLACK, opacity: 1},
-    {offset: 0.775, color: CORONA_INNER, opacity: 1},
-    {offset: 0.84, color: CORONA_OUTER, opacity: 0.6},
+    {offset: 0.72, color: BLACK, opacity: 1},
+    {offset: 0.735, color: CORONA_INNER, opacity: 1},
+    {offset: 0.79, color: CORONA_OUTER, opacity: 0.85},
+    {offset: 0.88, color: CORONA_OUTER, opacity: 0.35},
     {offset: 1, color: CORONA_OUTER, opacity: 0},
   ],
 };

@@ -24,6 +24,7 @@ export const ILLUSTRATION_COLORS = {
   phoneFrame: '#3B4560',
   phoneScreen: '#F6F3EE',
   phoneText: '#DAD4CA',
+  map: {land: '#E3ECDF', water: '#B7D0EE', road: '#FFFFFF', route: '#2F7DE1'},
   phoneCards: ['#F8C99B', '#B7D0EE', '#C3E1C6'],
 };
 

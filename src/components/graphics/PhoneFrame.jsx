@@ -10,10 +10,22 @@ export function getPhoneDisplay(height) {
   return {widthPx: Math.round(heightPx * SCREEN_ASPECT_RATIO), heightPx};
 }
 
-/** A drawn phone that shows a feed. `children` are positioned within `getPhoneDisplay(height)`. */
-export function PhoneFrame({height, children}) {
+function FeedContent() {
+  return ILLUSTRATION_COLORS.phoneCards.map((color, index) => (
+    <G key={color} transform={`translate(9 ${12 + index * 58})`}>
+      <Rect width="72" height="36" rx="6" fill={color} />
+      <Rect y="41" width="54" height="4" rx="2" fill={ILLUSTRATION_COLORS.phoneText} />
+    </G>
+  ));
+}
+
+/**
+ * A drawn phone. `content` is SVG in a 90 × 190 box. `children` are views above it, positioned
+ * within `getPhoneDisplay(height)`.
+ */
+export function PhoneFrame({height, content = <FeedContent />, children}) {
   const {widthPx, heightPx} = getPhoneDisplay(height);
-  const {phoneFrame, phoneScreen, phoneText, phoneCards} = ILLUSTRATION_COLORS;
+  const {phoneFrame, phoneScreen} = ILLUSTRATION_COLORS;
   const borderRadius = widthPx / 6;
   return (
     <View
@@ -25,12 +37,7 @@ export function PhoneFrame({height, children}) {
     >
       <View className="overflow-hidden" style={{borderRadius, backgroundColor: phoneScreen}}>
         <Svg width={widthPx} height={heightPx} viewBox="0 0 90 190">
-          {phoneCards.map((color, index) => (
-            <G key={color} transform={`translate(9 ${12 + index * 58})`}>
-              <Rect width="72" height="36" rx="6" fill={color} />
-              <Rect y="41" width="54" height="4" rx="2" fill={phoneText} />
-            </G>
-          ))}
+          {content}
         </Svg>
         {children}
       </View>

@@ -1,6 +1,7 @@
 import {MINUTES_PER_HOUR, SECONDS_PER_MINUTE} from '../../constants/time';
 
 const MIN_SCALE_MIN = MINUTES_PER_HOUR;
+const TOP_PADDING = 10;
 const MIN_BAR_HEIGHT = 3;
 const BAR_WIDTH_RATIO = 0.68;
 const MAX_BAR_WIDTH = 36;
@@ -25,7 +26,7 @@ export function createChartLayout({dates, dayStats, currentGoalMin, width, heigh
     ...days.map(day => Math.max(day.screenMin, day.goalMin ?? 0)),
   );
   const scaleMin = Math.ceil(maxMin / MINUTES_PER_HOUR) * MINUTES_PER_HOUR;
-  const getY = valueMin => height * (1 - valueMin / scaleMin);
+  const getY = valueMin => height - ((height - TOP_PADDING) * valueMin) / scaleMin;
   const slotWidth = width / dates.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * BAR_WIDTH_RATIO);
 

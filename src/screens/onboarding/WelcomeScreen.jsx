@@ -17,7 +17,7 @@ import {SunCredit} from '../../components/SunCredit';
 import {GUTTER} from '../../constants/theme';
 
 const MAX_SUN_SIZE = 420;
-const SUN_HEIGHT_RATIO = 0.46;
+const SUN_HEIGHT_RATIO = 0.42;
 const COVERAGE = {min: 0.12, max: 0.92, reducedMotion: 0.6};
 const GROWTH_DURATION_MS = 4500;
 
@@ -57,7 +57,7 @@ export function WelcomeScreen({navigation}) {
           <SunPhotograph size={sunSize} coverage={coverage} label={t('welcome.illustration')} />
         </View>
         <View className="gap-3 px-2 pb-2">
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="headline">
             {t('welcome.title')}
           </AppText>
           <AppText variant="lead" color="textMuted">

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {HeroCard} from '../../components/HeroCard';
@@ -50,8 +51,14 @@ function AllowanceCard() {
 }
 
 function ReadOnlyRow({label, valueText}) {
+  const {t} = useTranslator();
+  const navigation = useNavigation();
   return (
-    <Row accessible title={label}>
+    <Row
+      title={label}
+      aria-label={t('common.locked', {label: `${label}, ${valueText}`})}
+      onPress={() => navigation.navigate('Pro')}
+    >
       <AppText color="textMuted">{valueText}</AppText>
       <Icon name="lock" color="textMuted" size={12} />
     </Row>

@@ -15,7 +15,7 @@ import {createDragOrTapGesture} from '../../../utils/createDragGesture';
 import {createChartLayout} from '../chartLayout';
 import {DateAxis} from './DateAxis';
 
-const HEIGHT = 140;
+const HEIGHT = 150;
 const MAX_BAR_RADIUS = 8;
 const LABEL_HEIGHT = 15;
 
@@ -77,6 +77,7 @@ export function BarChart({summary, selectedIndex, selectedText, onSelect}) {
     onRelease: selectBarAt,
   });
   const selectedX = (selectedIndex + 0.5) * layout.slotWidth;
+  const scaleY = layout.getY(layout.scaleMin);
   const goalY = goalMin === null ? Infinity : layout.getY(goalMin);
 
   return (
@@ -90,7 +91,7 @@ export function BarChart({summary, selectedIndex, selectedText, onSelect}) {
             onLayout={onLayout}
           >
             <Svg width="100%" height={HEIGHT}>
-              <Line x1={0} x2={width} y1={0.5} y2={0.5} stroke={colors.border} />
+              <Line x1={0} x2={width} y1={scaleY} y2={scaleY} stroke={colors.border} />
               <Line
                 x1={selectedX}
                 x2={selectedX}
@@ -117,7 +118,9 @@ export function BarChart({summary, selectedIndex, selectedText, onSelect}) {
         <DateAxis dates={dates} selectedIndex={selectedIndex} />
       </View>
       <View aria-hidden className="w-12">
-        {goalY > LABEL_HEIGHT && <ScaleLabel text={formatMinutes(layout.scaleMin)} y={0} />}
+        {goalY - scaleY > LABEL_HEIGHT && (
+          <ScaleLabel text={formatMinutes(layout.scaleMin)} y={scaleY} />
+        )}
         {goalMin !== null && <ScaleLabel text={formatMinutes(goalMin)} y={goalY} />}
       </View>
     </View>

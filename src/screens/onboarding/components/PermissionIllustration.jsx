@@ -1,35 +1,50 @@
 import {useWindowDimensions, View} from 'react-native';
+import {Circle, Path, Rect} from 'react-native-svg';
 import {AppText} from '../../../components/AppText';
 import {PhoneFrame} from '../../../components/graphics/PhoneFrame';
 import {PhonePreview} from '../../../components/graphics/PhonePreview';
 import {SunDisc} from '../../../components/graphics/SunDisc';
 import {HeroCard} from '../../../components/HeroCard';
-import {Icon} from '../../../components/Icon';
 import {DEFAULT_SETTINGS} from '../../../constants/settings';
+import {ILLUSTRATION_COLORS} from '../../../constants/theme';
 import {useTranslator} from '../../../context/TranslatorContext';
 import {clamp} from '../../../utils/clamp';
 
 // The height that the header, the text and the buttons of a step need.
 const RESERVED_HEIGHT = 530;
-const PHONE_HEIGHT = {min: 110, max: 280};
+const PHONE_HEIGHT = {min: 110, max: 290};
 const ILLUSTRATED_COVERAGE_PCT = 42;
 
 function OverlayIllustration({height}) {
   return <PhonePreview height={height} settings={DEFAULT_SETTINGS} />;
 }
 
-/** The dot over one app, and absent from an exempt one. */
+function MapContent() {
+  const {land, water, road, route} = ILLUSTRATION_COLORS.map;
+  return (
+    <>
+      <Rect width="90" height="190" fill={land} />
+      <Path d="M52 0h38v46C70 44 54 26 52 0zM0 164c18-2 34 8 40 26H0z" fill={water} />
+      <Path d="M24 0v160M66 52v138M0 58h90M0 100h90M0 142h90" stroke={road} strokeWidth="6" />
+      <Path
+        d="M24 142v-42h42V58"
+        fill="none"
+        stroke={route}
+        strokeWidth="4"
+        strokeLinejoin="round"
+      />
+      <Circle cx="24" cy="142" r="5" fill={route} stroke={road} strokeWidth="2" />
+      <Circle cx="66" cy="58" r="4" fill={road} stroke={route} strokeWidth="3" />
+    </>
+  );
+}
+
+/** The dot over one app, and absent from an exempt map. */
 function UsageAccessIllustration({height}) {
   return (
     <View className="flex-row gap-5">
       <OverlayIllustration height={height} />
-      <PhoneFrame height={height}>
-        <View className="absolute inset-0 items-center justify-center">
-          <View className="h-9 w-9 items-center justify-center rounded-full bg-successSurface">
-            <Icon name="check" color="success" />
-          </View>
-        </View>
-      </PhoneFrame>
+      <PhoneFrame height={height} content={<MapContent />} />
     </View>
   );
 }
