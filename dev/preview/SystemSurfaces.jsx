@@ -50,7 +50,7 @@ function Widget({device}) {
       title={view.contentDescription}
       onClick={() => device.tapWidget()}
     >
-      <span className="ring" style={ringStyle} />
+      <span className="goal-ring" style={ringStyle} />
       <span className="widget-text">
         <span>{view.title}</span>
         <strong>{view.screenTimeText}</strong>

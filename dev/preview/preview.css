@@ -154,6 +154,9 @@ body,
   background: light-dark(#fff, #182036);
   text-align: left;
 }
+.surface button {
+  margin: 4px 6px 0 0;
+}
 .surface strong {
   font: 16px RedditSans-SemiBold;
 }
@@ -169,7 +172,7 @@ body,
 .widget-text {
   display: grid;
 }
-.widget .ring {
+.goal-ring {
   width: 84px;
   height: 84px;
   border-radius: 50%;

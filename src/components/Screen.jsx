@@ -14,6 +14,7 @@ function WriteFailureBanner() {
   return (
     <View className="px-4 pt-2">
       <Banner
+        isStacked
         icon="warning"
         title={t('storage.failedTitle')}
         body={t('storage.failedBody')}

@@ -48,6 +48,7 @@ export function FloatingTabBar({state, navigation, insets}) {
       <VerticalGradient
         topColor={colors.backgroundEnd}
         topOpacity={0}
+        endOffset={0.6}
         bottomColor={colors.backgroundEnd}
       />
       <View

@@ -13,11 +13,11 @@ function StatTile({icon, value, label, note}) {
   const isLargeText = useIsLargeText();
   return (
     <Card
-      className={`gap-0.5 p-3 ${isLargeText ? 'basis-full' : 'flex-1'}`}
+      className={`gap-0.5 py-3 pl-3 pr-1.5 ${isLargeText ? 'basis-full' : 'flex-1'}`}
       aria-label={[label, value, note].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Log')}
     >
-      <View className="mb-1 h-4 flex-row items-center justify-between">
+      <View className="mb-1 mr-1.5 h-4 flex-row items-center justify-between">
         <Icon name={icon} color="primary" size={15} />
         <AppText variant="footnote" color="textMuted" isCounter maxFontSizeMultiplier={1.1}>
           {note}

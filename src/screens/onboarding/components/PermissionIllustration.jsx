@@ -11,8 +11,8 @@ import {useTranslator} from '../../../context/TranslatorContext';
 import {clamp} from '../../../utils/clamp';
 
 // The height that the header, the text and the buttons of a step need.
-const RESERVED_HEIGHT = 530;
-const PHONE_HEIGHT = {min: 110, max: 290};
+const RESERVED_HEIGHT = 550;
+const PHONE_HEIGHT = {min: 100, max: 310};
 const ILLUSTRATED_COVERAGE_PCT = 42;
 
 function OverlayIllustration({height}) {
@@ -80,7 +80,7 @@ export function PermissionIllustration({permissionName}) {
   const height = clamp(windowHeight - RESERVED_HEIGHT, PHONE_HEIGHT.min, PHONE_HEIGHT.max);
   const Illustration = ILLUSTRATIONS[permissionName];
   return (
-    <HeroCard className="p-5">
+    <HeroCard className="p-3.5">
       <View aria-hidden className="items-center justify-center" style={{height}}>
         <Illustration height={height} />
       </View>
