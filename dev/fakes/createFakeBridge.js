@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 /**
  * The bridge of one process on the fake device. `system` is Android's state, which outlives the
  * process; `process` is what the native module holds. Like the Kotlin, it contains no product rule.
@@ -11,6 +13,7 @@ export function createFakeBridge({clock, system, process, counters, getDeviceSta
 
   function storeView(surface, view) {
     counters[`${surface}Updates`] += 1;
+    if (isEqual(view, system.views[surface])) counters.unchangedUpdates += 1;
     system.views[surface] = view;
   }
 
@@ -34,7 +37,7 @@ export function createFakeBridge({clock, system, process, counters, getDeviceSta
       setServiceRunning(false);
     },
     scheduleTick(delayMs) {
-      process.tickElapsedMs = clock.state.elapsedMs + delayMs;
+      process.tickElapsedMs = clock.state.elapsedMs + (system.tickDelayOverrideMs ?? delayMs);
     },
     cancelTick() {
       process.tickElapsedMs = null;

@@ -16,6 +16,7 @@ const DEFAULT_SYSTEM = {
   apps: [],
   isServiceEnabled: false,
   isServiceStartRefused: false,
+  tickDelayOverrideMs: null,
   hasSettingsScreens: true,
   openedSettings: null,
   appListOutcome: 'success',
@@ -37,6 +38,7 @@ export function createFakeDevice({clock: clockOptions, system: systemOverrides, 
     notificationUpdates: 0,
     tileUpdates: 0,
     widgetUpdates: 0,
+    unchangedUpdates: 0,
   };
   let process = null;
   let bridge = null;
@@ -157,6 +159,12 @@ export function createFakeDevice({clock: clockOptions, system: systemOverrides, 
     getWidgetView,
     unlockScreen: () => updateSystem({isScreenOn: true}, 'screenOn'),
     lockScreen: () => updateSystem({isScreenOn: false}, 'screenOff'),
+    /** Android stops the service and leaves the process alive. */
+    stopService() {
+      if (process === null) return;
+      process.isServiceRunning = false;
+      emitEvent('deviceChange');
+    },
     lightLockScreen: () => emitEvent('deviceChange'),
     setPermission(permissionName, isGranted) {
       const permissions = {...system.permissions, [permissionName]: isGranted};
@@ -185,6 +193,7 @@ export function createFakeDevice({clock: clockOptions, system: systemOverrides, 
       openApp(SUNSPOT_PACKAGE_ID);
       emitEvent('openHomeRequest');
     },
+    isProcessRunning: () => process !== null,
     isForegroundTracked: () => process?.isForegroundTracked ?? false,
     getOverlayView: () => process?.overlayView ?? null,
     getOverlayRecovery: () =>

@@ -3,8 +3,11 @@ import {HOUR_MS, MINUTE_MS} from '../../src/constants/time';
 // Every time zone changes its offset on a quarter hour.
 const OFFSET_CACHE_INTERVAL_MS = 15 * MINUTE_MS;
 
+const offsetFormats = {};
+
 function getUtcOffsetMs(wallClockMs, timeZone) {
-  const format = new Intl.DateTimeFormat('en', {timeZone, timeZoneName: 'longOffset'});
+  offsetFormats[timeZone] ??= new Intl.DateTimeFormat('en', {timeZone, timeZoneName: 'longOffset'});
+  const format = offsetFormats[timeZone];
   const [, sign, hours, minutes] = format.format(wallClockMs).match(/GMT([+-])(\d+):(\d+)/) ?? [];
   if (sign === undefined) return 0;
   return (sign === '-' ? -1 : 1) * (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS);

@@ -1,5 +1,5 @@
 import {SECOND_MS} from '../constants/time';
-import {getLocalDate, splitAtMidnight} from '../utils/localTime';
+import {getLocalDate, getNextMidnightMs, splitAtMidnight} from '../utils/localTime';
 import {recordCoverage, recordScreenTime} from './dayStats';
 import {decayCoverage} from './decay';
 import {advanceDrift} from './drift';
@@ -28,8 +28,9 @@ function applyGrowth(state, endMs, config) {
       {coverage, sessionStart, startMs, endMs: segment.endMs, utcOffsetMs},
       config,
     );
-    // `segment.endMs` is exclusive: at midnight it already belongs to the next date.
-    const growthEndMs = Math.min(result.totalityAtMs ?? Infinity, segment.endMs - 1);
+    // Midnight itself belongs to the next date.
+    const dayEndMs = getNextMidnightMs({wallClockMs: segment.startMs, utcOffsetMs}) - 1;
+    const growthEndMs = Math.min(result.totalityAtMs ?? segment.endMs, dayEndMs);
     const wallClockMs = result.coverage > coverage ? growthEndMs : segment.startMs;
     const day = {date: segment.date, goalMin: config.settings.goalMin};
     coverage = result.coverage;

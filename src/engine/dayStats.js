@@ -22,10 +22,13 @@ export function findDayStat(dayStats, date) {
 }
 
 /** Retention counts rows rather than comparing dates, so a wrong clock cannot erase history. */
+export function pruneDayStats(dayStats, todayDate) {
+  if (dayStats.length <= RETAINED_DAY_COUNT) return dayStats;
+  return dayStats.filter(({date}, index) => index < RETAINED_DAY_COUNT || date === todayDate);
+}
+
 function insertDayStat(dayStats, dayStat) {
-  return [...dayStats, dayStat]
-    .sort((first, second) => (first.date < second.date ? 1 : -1))
-    .filter((row, index) => index < RETAINED_DAY_COUNT || row === dayStat);
+  return [...dayStats, dayStat].sort((first, second) => (first.date < second.date ? 1 : -1));
 }
 
 /** Merges `getChanges(row)` into the row of `date`. A missing row is created with `goalMin`. */
@@ -66,6 +69,7 @@ export function recordPartialDay(dayStats, day) {
 }
 
 export function recordGoal(dayStats, day) {
-  if (findDayStat(dayStats, day.date) === undefined) return dayStats;
+  const dayStat = findDayStat(dayStats, day.date);
+  if (dayStat === undefined || dayStat.goalMin === day.goalMin) return dayStats;
   return updateDayStat(dayStats, day, () => ({goalMin: day.goalMin}));
 }

@@ -1,6 +1,6 @@
 import {MINUTE_MS, SECOND_MS} from '../constants/time';
 import {getLocalDate} from '../utils/localTime';
-import {recordPartialDay} from './dayStats';
+import {findDayStat, recordPartialDay} from './dayStats';
 import {getToday} from './engineState';
 
 const MAX_UNREPORTED_GAP_MS = 10 * MINUTE_MS;
@@ -11,8 +11,14 @@ const MAX_UNREPORTED_GAP_MS = 10 * MINUTE_MS;
  * restarted the service at once, or the phone may have been powered off.
  */
 export function inferServiceStoppedAt(state, {isServiceRunning, timestamp}) {
-  const wasKilledInUse = state.sessionStart !== null && timestamp.bootCount === state.lastBootCount;
-  return state.serviceStoppedAt ?? (wasKilledInUse || !isServiceRunning ? state.lastTick : null);
+  if (state.serviceStoppedAt !== null) return state.serviceStoppedAt;
+  if (timestamp.bootCount === state.lastBootCount) {
+    const wasKilledInUse = state.sessionStart !== null;
+    return wasKilledInUse || !isServiceRunning ? state.lastTick : null;
+  }
+  // The phone may have been off until the boot, so the gap starts no earlier.
+  const bootTimeMs = timestamp.wallClockMs - timestamp.elapsedMs;
+  return isServiceRunning ? null : Math.max(state.lastTick, bootTimeMs);
 }
 
 /** Opens the gap while the service is stopped, and reports a long one when tracking resumes. */
@@ -31,9 +37,12 @@ export function trackInterruption(state, untrackedReason, config) {
     ...today,
     date: getLocalDate({wallClockMs: state.serviceStoppedAt, utcOffsetMs: state.lastUtcOffsetMs}),
   };
+  // A new row for a past date would enter the daily average as a day without use.
+  const isFirstDayRecorded = findDayStat(state.dayStats, firstDay.date) !== undefined;
+  const dayStats = isFirstDayRecorded ? recordPartialDay(state.dayStats, firstDay) : state.dayStats;
   return {
     ...nextState,
     interruptionSec: Math.floor(gapMs / SECOND_MS),
-    dayStats: recordPartialDay(recordPartialDay(state.dayStats, firstDay), today),
+    dayStats: recordPartialDay(dayStats, today),
   };
 }

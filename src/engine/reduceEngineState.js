@@ -1,5 +1,5 @@
 import {advanceEngineState} from './advanceEngineState';
-import {recordGoal, recordUnlock} from './dayStats';
+import {pruneDayStats, recordGoal, recordUnlock} from './dayStats';
 import {getToday} from './engineState';
 import {getScreenWidthPx} from './geometry';
 import {inferServiceStoppedAt, trackInterruption} from './interruption';
@@ -13,7 +13,12 @@ function applyDeviceState(state, deviceState, config) {
   nextState = enterUsageMode(nextState, getUsageMode(deviceState, config), config);
   nextState = trackInterruption(nextState, getUntrackedReason(deviceState, config), config);
   nextState = config.settings.enabled ? nextState : endPause(nextState);
-  return {...nextState, screenWidthPx: getScreenWidthPx(deviceState.display)};
+  const today = getToday(nextState, config);
+  return {
+    ...nextState,
+    dayStats: pruneDayStats(recordGoal(nextState.dayStats, today), today.date),
+    screenWidthPx: getScreenWidthPx(deviceState.display),
+  };
 }
 
 /** The time without a process is untracked: the phone may or may not have been in use. */
@@ -45,8 +50,6 @@ export function reduceEngineState(state, {type, deviceState}, config) {
       return startPause(nextState, config.settings);
     case 'resumeRequest':
       return endPause(nextState);
-    case 'goalChange':
-      return {...nextState, dayStats: recordGoal(nextState.dayStats, getToday(nextState, config))};
     case 'dismissInterruptionRequest':
       return {...nextState, interruptionSec: null};
     case 'deleteHistoryRequest':

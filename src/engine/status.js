@@ -36,8 +36,15 @@ export function isScreenOnMode(usageMode) {
   return isSessionMode(usageMode) || usageMode === 'phoneCall';
 }
 
+export function isTrackingStatus(status) {
+  return status !== 'off' && status !== 'permissionNeeded' && status !== 'serviceStopped';
+}
+
 export function getStatus(state, deviceState, config) {
-  if (state.usageMode === 'untracked') return getUntrackedReason(deviceState, config);
+  if (state.usageMode === 'untracked') {
+    // No reason applies if the engine has not yet processed an event.
+    return getUntrackedReason(deviceState, config) ?? 'serviceStopped';
+  }
   if (state.usageMode === 'screenOff') return 'screenOff';
   if (state.pausedUntil !== null) return 'paused';
   return state.usageMode === 'visible' ? 'active' : 'hidden';

@@ -29,6 +29,8 @@ export function createLauncher({bridge, billing, openStorage, deleteStorage}) {
 
   /** Deletes every stored value. Call it only after the user has confirmed. */
   function resetStorage() {
+    // Running services hold the database open, and their data is readable.
+    if (store.getSnapshot().services !== null) return;
     try {
       deleteStorage();
     } catch (error) {

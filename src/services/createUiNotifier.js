@@ -15,13 +15,13 @@ export function createUiNotifier({engine, otherServices}) {
     if (isActivityResumed()) store.setSnapshot(null);
   }, MIN_TICK_UPDATE_INTERVAL_MS);
 
-  function notifyScreens({isRoutineTick}) {
+  function notifyScreens({isRoutine}) {
     if (!isActivityResumed()) return;
     notifyThrottled();
-    if (!isRoutineTick) notifyThrottled.flush();
+    if (!isRoutine) notifyThrottled.flush();
   }
 
   engine.subscribe(notifyScreens);
-  otherServices.forEach(service => service.subscribe(() => notifyScreens({isRoutineTick: false})));
+  otherServices.forEach(service => service.subscribe(() => notifyScreens({isRoutine: false})));
   return store.subscribe;
 }

@@ -3,11 +3,20 @@ export function createStore(initialSnapshot) {
   const listeners = new Set();
   let snapshot = initialSnapshot;
 
+  /** A listener that throws stops neither the publisher nor the other listeners. */
+  function notifyListener(listener) {
+    try {
+      listener(snapshot);
+    } catch (error) {
+      console.error('A store listener failed', error);
+    }
+  }
+
   return {
     getSnapshot: () => snapshot,
     setSnapshot(nextSnapshot) {
       snapshot = nextSnapshot;
-      listeners.forEach(listener => listener(snapshot));
+      listeners.forEach(notifyListener);
     },
     subscribe(listener) {
       listeners.add(listener);

@@ -2,18 +2,24 @@
 // in UTC from the offset that the device reports, never from `moment()` or local `Date` getters.
 import moment from 'moment';
 import {DAY_MS, MINUTE_MS} from '../constants/time';
+import {memoizeLast} from './memoizeLast';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const TIME_FORMAT = 'HH:mm';
 
+// Each tick asks for the same date three times, and `moment` is slow without a JIT compiler.
+const formatEpochDay = memoizeLast(epochDay => moment.utc(epochDay * DAY_MS).format(DATE_FORMAT));
+
 /** Returns the local date as `YYYY-MM-DD`. */
 export function getLocalDate({wallClockMs, utcOffsetMs}) {
-  return moment.utc(wallClockMs + utcOffsetMs).format(DATE_FORMAT);
+  return formatEpochDay(Math.floor((wallClockMs + utcOffsetMs) / DAY_MS));
 }
 
 /** Returns the milliseconds since local midnight. */
 export function getTimeOfDayMs({wallClockMs, utcOffsetMs}) {
-  return (wallClockMs + utcOffsetMs) % DAY_MS;
+  // `localMs` is negative when a clock resets to 1970 west of Greenwich.
+  const localMs = wallClockMs + utcOffsetMs;
+  return localMs - Math.floor(localMs / DAY_MS) * DAY_MS;
 }
 
 /** Returns the first wall-clock time after `timestamp` whose local time is `timeOfDayMs`. */

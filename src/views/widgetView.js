@@ -1,6 +1,8 @@
 import {getGoalProgress} from '../engine/goal';
+import {isTrackingStatus} from '../engine/status';
 import {getCoveragePct} from '../utils/getCoveragePct';
 import {getNextMidnightMs} from '../utils/localTime';
+import {memoizeLast} from '../utils/memoizeLast';
 
 function getCoverageText({status, coveragePct}, {t, formatPercent}) {
   if (status === 'off' || status === 'serviceStopped') return t('widget.off');
@@ -31,19 +33,21 @@ function createWidgetContent({status, screenSec, goalMin, coveragePct}, translat
   };
 }
 
+// Translation is the largest cost of a tick, and this content seldom changes.
+const createEmptyDayContent = memoizeLast((status, goalMin, translator) =>
+  createWidgetContent({status, screenSec: 0, goalMin, coveragePct: 0}, translator),
+);
+
 export function createWidgetView({status, coverage, todayStat, config, deviceState}, translator) {
   const {timestamp} = deviceState;
-  const content = {
-    status,
-    screenSec: todayStat.screenSec,
-    goalMin: config.settings.goalMin,
-    // Coverage keeps decaying while switched off, when nothing would update the widget.
-    coveragePct: status === 'off' ? 0 : getCoveragePct(coverage),
-  };
+  const {goalMin} = config.settings;
+  // Coverage keeps decaying while the engine is not tracking, when nothing may update the widget.
+  const coveragePct = isTrackingStatus(status) ? getCoveragePct(coverage) : 0;
+  const content = {status, screenSec: todayStat.screenSec, goalMin, coveragePct};
   return {
     ...createWidgetContent(content, translator),
     expiresAtMs: getNextMidnightMs(timestamp),
     utcOffsetMs: timestamp.utcOffsetMs,
-    expiredView: createWidgetContent({...content, screenSec: 0, coveragePct: 0}, translator),
+    expiredView: createEmptyDayContent(status, goalMin, translator),
   };
 }

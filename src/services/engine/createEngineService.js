@@ -3,15 +3,21 @@ import {createEngineSnapshot} from '../../engine/engineSnapshot';
 import {createEngineState, createStoredEngineState} from '../../engine/engineState';
 import {reduceEngineState} from '../../engine/reduceEngineState';
 import {createStore} from '../../utils/createStore';
+import {createEventQueue} from './createEventQueue';
 import {createLifecycleController} from './createLifecycleController';
 import {createOverlayRenderer} from './createOverlayRenderer';
 import {createProgressWriter} from './createProgressWriter';
 import {createSystemRenderer} from './createSystemRenderer';
 import {isTransition} from './isTransition';
 
+/** These recur throughout a session, so their updates are throttled unless they are transitions. */
+const ROUTINE_EVENT_TYPES = new Set(['tick', 'foregroundApp']);
+
 /** Feeds device events and commands to the reducer, then saves, draws and publishes the result. */
 export function createEngineService({bridge, storage, writer, initialConfig}) {
   let config = initialConfig;
+  // Ahead of `config` while a change waits in the event queue.
+  let requestedConfig = initialConfig;
   let deviceState = bridge.getDeviceState();
   let state = createEngineState(
     storage.getEngineState() ?? createStoredEngineState(deviceState.timestamp),
@@ -20,7 +26,6 @@ export function createEngineService({bridge, storage, writer, initialConfig}) {
   const store = createStore(createEngineSnapshot(state, deviceState, config));
   const writeProgress = createProgressWriter({storage, writer, storedDayStats: state.dayStats});
   const lifecycle = createLifecycleController(bridge);
-  const eventQueue = [];
   // Null until the first event and after a failure, when the time since `state` is unaccounted for.
   let renderers = null;
 
@@ -33,7 +38,8 @@ export function createEngineService({bridge, storage, writer, initialConfig}) {
     const isStarting = renderers === null;
     if (isStarting) {
       state = reduceEngineState(state, {type: 'processStart', deviceState}, config);
-      renderers = [createOverlayRenderer(bridge), createSystemRenderer(bridge)];
+      // The overlay is last, so that a failure which repeats does not flash the dot at each retry.
+      renderers = [createSystemRenderer(bridge), createOverlayRenderer(bridge)];
     }
     state = reduceEngineState(state, {type: event.type, deviceState}, config);
 
@@ -41,48 +47,43 @@ export function createEngineService({bridge, storage, writer, initialConfig}) {
     if (isImmediate || deviceState.isScreenOn) writeProgress(state, {isImmediate});
 
     const snapshot = createEngineSnapshot(state, deviceState, config);
-    const isRoutineTick = event.type === 'tick' && !isImmediate;
+    const isRoutine = ROUTINE_EVENT_TYPES.has(event.type) && !isImmediate;
     const isUnlock = previous.state.lastBreak === null && state.lastBreak !== null;
-    renderers.forEach(renderViews => renderViews(snapshot, {isRoutineTick, isUnlock}));
+    renderers.forEach(renderViews => renderViews(snapshot, {isRoutine, isUnlock}));
     lifecycle.syncLifecycle(snapshot);
     const isServiceStarting = lifecycle.isServiceStarting(deviceState);
-    store.setSnapshot({...snapshot, isRoutineTick, isServiceStarting, hasFailed: false});
+    store.setSnapshot({...snapshot, isRoutine, isServiceStarting, hasFailed: false});
   }
 
   /** Removes the dot, so that no tap-blocking window outlives the engine. The next event retries. */
   function handleFailure(error) {
     console.error('The engine failed to process an event', error);
     renderers = null;
-    bridge.cancelOverlayRecovery();
+    const snapshot = {...store.getSnapshot(), deviceState, config, pauseEndElapsedMs: null};
+    store.setSnapshot({...snapshot, isRoutine: false, isServiceStarting: false, hasFailed: true});
     bridge.renderOverlay(null);
-    store.setSnapshot({...store.getSnapshot(), deviceState, isRoutineTick: false, hasFailed: true});
+    bridge.cancelOverlayRecovery();
+    // Schedules the tick that retries, and lets the switch stop the service.
+    lifecycle.syncLifecycle(snapshot);
   }
 
-  /** An event that is raised while another is being processed waits for it to finish. */
-  function dispatchEvent(event) {
-    eventQueue.push(event);
-    if (eventQueue.length > 1) return;
-    while (eventQueue.length > 0) {
-      try {
-        processEvent(eventQueue[0]);
-      } catch (error) {
-        handleFailure(error);
-      } finally {
-        eventQueue.shift();
-      }
+  const dispatchEvent = createEventQueue(event => {
+    try {
+      processEvent(event);
+    } catch (error) {
+      handleFailure(error);
     }
-  }
+  });
 
   const dispatchCommand = type => dispatchEvent({type, deviceState: bridge.getDeviceState()});
 
   function setConfig(nextConfig) {
-    if (isEqual(nextConfig, config)) return;
-    const type =
-      nextConfig.settings.goalMin === config.settings.goalMin ? 'configChange' : 'goalChange';
+    if (isEqual(nextConfig, requestedConfig)) return;
+    requestedConfig = nextConfig;
     const currentDeviceState = bridge.getDeviceState();
     // The time since the last event belongs to the previous config.
     dispatchEvent({type: 'tick', deviceState: currentDeviceState});
-    dispatchEvent({type, deviceState: currentDeviceState, config: nextConfig});
+    dispatchEvent({type: 'configChange', deviceState: currentDeviceState, config: nextConfig});
   }
 
   bridge.subscribe(dispatchEvent);

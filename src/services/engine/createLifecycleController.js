@@ -9,7 +9,8 @@ const SERVICE_START_TIMEOUT_MS = 2 * SECOND_MS;
 /** Keeps the service, the tick and foreground polling in step with the engine's snapshot. */
 export function createLifecycleController(bridge) {
   const setForegroundTracking = createChangeFilter(bridge.setForegroundTracking);
-  let wasEnabled = false;
+  // Null until the first snapshot.
+  let wasEnabled = null;
   let wasActivityResumed = false;
   let startRequestElapsedMs = -Infinity;
 
@@ -20,9 +21,11 @@ export function createLifecycleController(bridge) {
 
   function syncService(deviceState, {enabled}) {
     const {isServiceRunning, isActivityResumed} = deviceState;
-    // Android can refuse a start, so it is attempted once per switch-on and once per resume.
-    const isStartDue = !wasEnabled || (isActivityResumed && !wasActivityResumed);
-    if (enabled && !isServiceRunning && isStartDue) startService(deviceState);
+    // A stop is asynchronous too, so a service that still runs at switch-on may be about to stop.
+    const isSwitchingOn = wasEnabled === false;
+    // Android can refuse a start, so it is otherwise attempted once per process and per resume.
+    const isRetryDue = wasEnabled === null || (isActivityResumed && !wasActivityResumed);
+    if (enabled && (isSwitchingOn || (isRetryDue && !isServiceRunning))) startService(deviceState);
     if (!enabled && (wasEnabled || isServiceRunning)) bridge.stopService();
     wasEnabled = enabled;
     wasActivityResumed = isActivityResumed;

@@ -7,6 +7,7 @@ const WRITE_INTERVAL_MS = MINUTE_MS;
 /** Returns a function that saves the engine state and the changed days in one transaction. */
 export function createProgressWriter({storage, writer, storedDayStats}) {
   let savedDayStats = storedDayStats;
+  let lastWriteElapsedMs = -Infinity;
 
   function saveProgress(state) {
     const savedRows = new Set(savedDayStats);
@@ -19,14 +20,16 @@ export function createProgressWriter({storage, writer, storedDayStats}) {
     savedDayStats = state.dayStats;
   }
 
-  // Timers do not fire in the background, so only the leading calls and `flush` can be relied on.
-  const writeThrottled = throttle(
-    state => writer.submitWrite('progress', () => saveProgress(state)),
-    WRITE_INTERVAL_MS,
-  );
+  const writeThrottled = throttle(state => {
+    lastWriteElapsedMs = state.lastElapsedMs;
+    writer.submitWrite('progress', () => saveProgress(state));
+  }, WRITE_INTERVAL_MS);
 
   return (state, {isImmediate}) => {
+    // `cancel` clears the throttle's timer and makes the next call write at once. `flush` and an
+    // overdue call also write, but abandon the timer, which Android retains until the next resume.
+    const isDue = state.lastElapsedMs - lastWriteElapsedMs >= WRITE_INTERVAL_MS;
+    if (isImmediate || isDue) writeThrottled.cancel();
     writeThrottled(state);
-    if (isImmediate) writeThrottled.flush();
   };
 }

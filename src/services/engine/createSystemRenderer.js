@@ -16,7 +16,7 @@ function createViewSenders(bridge, translator) {
   const sendWidget = createChangeFilter(bridge.renderWidget);
   let widgetMinuteKey = null;
 
-  return (snapshot, {isRoutineTick}) => {
+  return (snapshot, {isRoutine}) => {
     const {status, deviceState, todayStat} = snapshot;
     if (deviceState.isServiceRunning && status !== 'off') {
       sendNotification(selectNotificationInput(snapshot));
@@ -24,7 +24,7 @@ function createViewSenders(bridge, translator) {
     sendTile(selectTileInput(snapshot));
 
     const minuteKey = Math.floor(todayStat.screenSec / SECONDS_PER_MINUTE);
-    if (!isRoutineTick || minuteKey !== widgetMinuteKey) {
+    if (!isRoutine || minuteKey !== widgetMinuteKey) {
       sendWidget(createWidgetView(snapshot, translator));
     }
     widgetMinuteKey = minuteKey;

@@ -2,7 +2,6 @@ import {isInGrace} from '../../engine/growth';
 
 const COMMAND_TYPES = new Set([
   'configChange',
-  'goalChange',
   'pauseRequest',
   'resumeRequest',
   'dismissInterruptionRequest',
@@ -26,7 +25,6 @@ function getPhaseKey({state, deviceState}) {
  */
 export function isTransition(eventType, previous, next) {
   if (COMMAND_TYPES.has(eventType)) return true;
-  if (previous.state.usageMode === 'screenOff' && next.state.usageMode === 'screenOff')
-    return false;
-  return getPhaseKey(previous) !== getPhaseKey(next);
+  const isScreenStillOff = [previous, next].every(({state}) => state.usageMode === 'screenOff');
+  return !isScreenStillOff && getPhaseKey(previous) !== getPhaseKey(next);
 }
