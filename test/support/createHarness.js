@@ -47,5 +47,11 @@ export function createHarness({
   if (!isFreshInstall) seedStorage(storage, device.getDeviceState().timestamp, seed);
   device.startProcess();
 
-  return {device, billing: playBilling, storage, getServices: () => services};
+  return {
+    device,
+    billing: playBilling,
+    storage,
+    getServices: () => services,
+    getSnapshot: () => services.engine.getSnapshot(),
+  };
 }
