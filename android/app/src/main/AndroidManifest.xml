@@ -20,6 +20,7 @@
     <!--
         `enableOnBackInvokedCallback` stays unset: ReactActivity registers its back callback only on
         Android 16+, so `true` would bypass JavaScript's back handling on Android 13 to 15.
+        `supportsRtl` is false because every language of the app is left-to-right.
     -->
     <application
         android:name=".MainApplication"
@@ -28,7 +29,7 @@
         android:fullBackupContent="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}">
 

@@ -3,6 +3,8 @@
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="colorAccent">@color/primary</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <!-- Overrides BootTheme's `false`, which would leave white navigation buttons on a light screen. -->
+        <item name="android:enforceNavigationBarContrast">true</item>
         <item name="android:windowBackground">@color/background</item>
     </style>
 
