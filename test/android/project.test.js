@@ -1,4 +1,5 @@
 import appConfig from '../../app.json';
+import colors from '../../src/constants/colors.json';
 import {listAppFiles, listElements, readAppFile} from './androidFiles';
 
 function listStringNames(valuesDirectory) {
@@ -15,6 +16,26 @@ test('MainActivity starts the component that app.json names', () => {
 
 test.each(['de', 'es', 'fr', 'it', 'tr'])('the language %s has every string resource', language => {
   expect(listStringNames(`values-${language}`)).toEqual(listStringNames('values'));
+});
+
+test.each([
+  ['light', 'values'],
+  ['dark', 'values-night'],
+])('the %s colour resources equal the theme tokens', (scheme, valuesDirectory) => {
+  const {background, surface, text, textMuted, primary, overflow} = colors[scheme];
+  const xml = readAppFile(`src/main/res/${valuesDirectory}/colors.xml`);
+
+  const matches = [...xml.matchAll(/<color name="(\w+)">(#\w+)</g)];
+  const resources = Object.fromEntries(matches.map(([, name, value]) => [name, value]));
+
+  expect(resources).toMatchObject({
+    background,
+    surface,
+    text,
+    text_muted: textMuted,
+    primary,
+    overflow,
+  });
 });
 
 test('the release build is signed only with the upload key', () => {

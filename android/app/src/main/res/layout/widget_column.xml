@@ -5,12 +5,11 @@
     android:orientation="vertical"
     android:padding="12dp">
 
-    <ImageView
-        android:id="@+id/widget_dial"
+    <include
+        layout="@layout/widget_dial"
         android:layout_width="match_parent"
         android:layout_height="0dp"
-        android:layout_weight="1"
-        android:importantForAccessibility="no" />
+        android:layout_weight="1" />
 
     <TextView
         android:id="@+id/widget_screen_time"

@@ -6,12 +6,11 @@
     android:paddingHorizontal="16dp"
     android:paddingVertical="10dp">
 
-    <ImageView
-        android:id="@+id/widget_dial"
+    <include
+        layout="@layout/widget_dial"
         android:layout_width="0dp"
         android:layout_height="match_parent"
-        android:layout_weight="2"
-        android:importantForAccessibility="no" />
+        android:layout_weight="2" />
 
     <LinearLayout
         android:layout_width="0dp"

@@ -6,13 +6,12 @@
     android:paddingHorizontal="12dp"
     android:paddingVertical="4dp">
 
-    <ImageView
-        android:id="@+id/widget_dial"
+    <include
+        layout="@layout/widget_dial"
         android:layout_width="0dp"
         android:layout_height="match_parent"
         android:layout_marginVertical="6dp"
-        android:layout_weight="1"
-        android:importantForAccessibility="no" />
+        android:layout_weight="1" />
 
     <LinearLayout
         android:layout_width="0dp"

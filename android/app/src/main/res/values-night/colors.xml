@@ -5,4 +5,5 @@
     <color name="text">#F1F5F9</color>
     <color name="text_muted">#9AA6BC</color>
     <color name="primary">#FBA21E</color>
+    <color name="overflow">#E4EAF7</color>
 </resources>
