@@ -3,17 +3,23 @@ import {DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform} from 'r
 const EVENT_NAME = 'SunspotDeviceEvent';
 const NOTIFICATION_PROMPT_API_LEVEL = 33;
 
-/** Returns false if Android has no prompt to show: before API 33, once granted, or once blocked. */
-async function showNotificationPrompt() {
-  const permission = PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS;
-  if (Platform.Version < NOTIFICATION_PROMPT_API_LEVEL) {
-    return false;
-  }
-  if (await PermissionsAndroid.check(permission)) {
-    return false;
-  }
-  const result = await PermissionsAndroid.request(permission);
-  return result !== PermissionsAndroid.RESULTS.NEVER_ASK_AGAIN;
+/**
+ * Returns a function that shows the notification prompt. It resolves to false if Android has no
+ * prompt to show: before API 33, once granted, or once blocked.
+ */
+function createNotificationPrompt() {
+  const {PERMISSIONS, RESULTS} = PermissionsAndroid;
+  let previousResult = null;
+
+  return async () => {
+    if (Platform.Version < NOTIFICATION_PROMPT_API_LEVEL) return false;
+    if (await PermissionsAndroid.check(PERMISSIONS.POST_NOTIFICATIONS)) return false;
+    const result = await PermissionsAndroid.request(PERMISSIONS.POST_NOTIFICATIONS);
+    // The second refusal also reports NEVER_ASK_AGAIN, although its prompt was shown.
+    const wasShown = result !== RESULTS.NEVER_ASK_AGAIN || previousResult === RESULTS.DENIED;
+    previousResult = result;
+    return wasShown;
+  };
 }
 
 /**
@@ -22,6 +28,7 @@ async function showNotificationPrompt() {
  */
 export function createAndroidBridge() {
   const nativeModule = NativeModules.SunspotBridge;
+  const showNotificationPrompt = createNotificationPrompt();
 
   return {
     subscribe(listener) {
