@@ -1,0 +1,3 @@
+import {failOnConsoleOutput} from './failOnConsoleOutput';
+
+failOnConsoleOutput(['error', 'warn']);
