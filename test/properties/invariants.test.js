@@ -102,7 +102,8 @@ test('pauses never exceed the allowance between date changes', () =>
   }));
 
 describe('a kill at any moment', () => {
-  async function replayWithAndWithoutKill(usage) {
+  async function replayWithAndWithoutKill(initialUsage, lastSteps = []) {
+    const usage = {...initialUsage, steps: [...initialUsage.steps, ...lastSteps]};
     const intactSnapshot = readCurrentSnapshot(await replayUsage(usage));
     const harness = await replayUsage(usage);
     restartProcess(harness.device);
@@ -117,16 +118,16 @@ describe('a kill at any moment', () => {
       expect(intactSec - killedSec).toBeLessThanOrEqual(65);
     }));
 
-  test('loses no unlock', () =>
+  test('loses no unlock, even the latest', () =>
     assertProperty(anyUsage, async usage => {
-      const [intact, killed] = await replayWithAndWithoutKill(usage);
+      const [intact, killed] = await replayWithAndWithoutKill(usage, [['unlockScreen']]);
 
       expect(sumDayStats(killed, 'unlocks')).toBe(sumDayStats(intact, 'unlocks'));
     }));
 
-  test('refunds no pause', () =>
+  test('refunds no pause, even the latest', () =>
     assertProperty(anyUsage, async usage => {
-      const [intact, killed] = await replayWithAndWithoutKill(usage);
+      const [intact, killed] = await replayWithAndWithoutKill(usage, [['requestPause']]);
 
       expect(killed.remainingPauseCount).toBeLessThanOrEqual(intact.remainingPauseCount);
     }));
