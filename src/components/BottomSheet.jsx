@@ -1,3 +1,5 @@
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, Pressable, ScrollView, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
@@ -8,7 +10,13 @@ import {useEasedValue} from '../hooks/useEasedValue';
 import {AppText} from './AppText';
 
 const ENTRY_OFFSET = 80;
-const PANEL_STYLE = {flexShrink: 1};
+
+/** A modal has its own window, which would stay in front when the widget opens Home. */
+function useCloseOnBlur(onClose) {
+  // Undefined outside the navigator, as on the launch error screen.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
+}
 
 function SheetPanel({title, body, children}) {
   const insets = useSafeAreaInsets();
@@ -17,8 +25,9 @@ function SheetPanel({title, body, children}) {
     initialValue: ENTRY_OFFSET,
   });
   const entryStyle = useAnimatedStyle(() => ({transform: [{translateY: offset.get()}]}));
+  const panelStyle = {flexShrink: 1, paddingLeft: insets.left, paddingRight: insets.right};
   return (
-    <Animated.View style={[PANEL_STYLE, entryStyle]}>
+    <Animated.View style={[panelStyle, entryStyle]}>
       <View className="w-full max-w-content shrink self-center rounded-t-hero bg-backgroundEnd">
         <ScrollView contentContainerStyle={{paddingBottom: insets.bottom + GUTTER}}>
           <View className="gap-3 px-4 pt-6">
@@ -40,6 +49,7 @@ function SheetPanel({title, body, children}) {
 export function BottomSheet({isVisible, onClose, ...panelProps}) {
   const {t} = useTranslation();
   const {scheme} = useTheme();
+  useCloseOnBlur(onClose);
   return (
     <Modal
       transparent

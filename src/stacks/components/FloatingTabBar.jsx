@@ -6,6 +6,7 @@ import {AppText} from '../../components/AppText';
 import {VerticalGradient} from '../../components/graphics/VerticalGradient';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
+import {GUTTER} from '../../constants/theme';
 import {useTheme} from '../../context/ThemeContext';
 
 const ICON_BY_ROUTE_NAME = {Home: 'home', Log: 'log', Apps: 'apps', Settings: 'settings'};
@@ -41,8 +42,12 @@ export function FloatingTabBar({state, navigation, insets}) {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
-      className="absolute inset-x-0 bottom-0 px-4"
-      style={{paddingBottom: insets.bottom + BOTTOM_MARGIN}}
+      className="absolute inset-x-0 bottom-0"
+      style={{
+        paddingLeft: insets.left + GUTTER,
+        paddingRight: insets.right + GUTTER,
+        paddingBottom: insets.bottom + BOTTOM_MARGIN,
+      }}
       onLayout={({nativeEvent}) => reportHeight(nativeEvent.layout.height)}
     >
       <VerticalGradient
