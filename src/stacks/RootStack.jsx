@@ -22,6 +22,8 @@ import {ShortcutsScreen} from '../screens/settings/ShortcutsScreen';
 import {TabStack} from './TabStack';
 
 const Stack = createNativeStackNavigator();
+// Each step is its own route, so a double tap on Next does not push the next step twice.
+const getStepId = ({params}) => String(params.stepIndex);
 
 /** Returns to Home each time the widget is tapped. */
 function useHomeRequests(navigationRef) {
@@ -63,7 +65,11 @@ export function RootStack() {
         ) : (
           <>
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
-            <Stack.Screen name="PermissionStep" component={PermissionStepScreen} />
+            <Stack.Screen
+              name="PermissionStep"
+              component={PermissionStepScreen}
+              getId={getStepId}
+            />
             <Stack.Screen name="GuidedStart" component={GuidedStartScreen} />
           </>
         )}

@@ -52,7 +52,7 @@ export function PermissionStepScreen({navigation, route}) {
 
   function openNextStep() {
     if (stepIndex === PERMISSIONS.length - 1) navigation.navigate('GuidedStart');
-    else navigation.push('PermissionStep', {stepIndex: stepIndex + 1});
+    else navigation.navigate('PermissionStep', {stepIndex: stepIndex + 1});
   }
 
   const stepLabel = t(`onboarding.${permission.isRequired ? 'requiredStep' : 'optionalStep'}`, {
