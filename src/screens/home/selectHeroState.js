@@ -1,7 +1,7 @@
 import {getCoveragePct} from '../../utils/getCoveragePct';
 
 /** The moment between switching on and the service's start is not a failure to show. */
-function getDisplayedStatus({status, isServiceStarting}) {
+export function selectDisplayedStatus({status, isServiceStarting}) {
   const isStarting = status === 'serviceStopped' && isServiceStarting;
   return isStarting || status === 'screenOff' ? 'active' : status;
 }
@@ -18,7 +18,7 @@ function getDetailName(status, {coverage, graceRemainingSec, deviceState}) {
 /** Selects only what the hero shows, so a tick that changes none of it renders nothing. */
 export function selectHeroState(snapshot) {
   const {settings, pace} = snapshot.config;
-  const status = getDisplayedStatus(snapshot);
+  const status = selectDisplayedStatus(snapshot);
   return {
     status,
     detailName: getDetailName(status, snapshot),

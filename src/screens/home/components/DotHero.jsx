@@ -11,7 +11,7 @@ import {useEngine, useServices, useSettings} from '../../../context/ServicesCont
 import {useTranslator} from '../../../context/TranslatorContext';
 import {useEasedValue} from '../../../hooks/useEasedValue';
 import {clamp} from '../../../utils/clamp';
-import {selectHeroState} from '../selectHeroState';
+import {selectDisplayedStatus, selectHeroState} from '../selectHeroState';
 import {HeroActions} from './HeroActions';
 
 const SUN_HEIGHT_RATIO = 0.29;
@@ -27,7 +27,7 @@ function StatusSwitch({status}) {
       <View
         className={`h-2 w-2 rounded-full ${status === 'active' ? 'bg-success' : 'bg-outline'}`}
       />
-      <AppText variant="label" aria-live="polite" className="flex-1">
+      <AppText variant="label" accessibilityLiveRegion="polite" className="flex-1">
         {t(`status.${status}`)}
       </AppText>
       <Touchable
@@ -43,7 +43,8 @@ function StatusSwitch({status}) {
   );
 }
 
-export function DotHero() {
+/** The part of the hero that ticks change. */
+function DotReadout() {
   const {t, formatCountdown, formatMinutes, formatPercent, formatTimeOfDay} = useTranslator();
   const {height} = useWindowDimensions();
   const {anchor, pace} = useSettings();
@@ -65,8 +66,7 @@ export function DotHero() {
   });
 
   return (
-    <HeroCard className="gap-3 px-4 pb-3 pt-2">
-      <StatusSwitch status={hero.status} />
+    <>
       <View className="-mb-3 -mt-6 pointer-events-none">
         <SunPhotograph
           size={clamp(height * SUN_HEIGHT_RATIO, SUN_SIZE.min, SUN_SIZE.max)}
@@ -95,7 +95,17 @@ export function DotHero() {
           />
         )}
       </View>
-      <HeroActions status={hero.status} />
+    </>
+  );
+}
+
+export function DotHero() {
+  const status = useEngine(selectDisplayedStatus);
+  return (
+    <HeroCard className="gap-3 px-4 pb-3 pt-2">
+      <StatusSwitch status={status} />
+      <DotReadout />
+      <HeroActions status={status} />
       <SunCredit />
     </HeroCard>
   );

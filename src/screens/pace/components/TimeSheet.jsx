@@ -15,7 +15,12 @@ export function TimeSheet({value, onChange, onClose, ...sheetProps}) {
   return (
     <BottomSheet onClose={onClose} {...sheetProps}>
       <Card className="gap-3 p-4">
-        <AppText variant="display" isCounter aria-live="polite" className="py-2 text-center">
+        <AppText
+          variant="display"
+          isCounter
+          accessibilityLiveRegion="polite"
+          className="py-2 text-center"
+        >
           {formatTimeOfDay(value)}
         </AppText>
         {Object.entries(STEP_MIN_BY_UNIT).map(([unit, stepMin]) => (
