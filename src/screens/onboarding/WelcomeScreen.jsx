@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {
   Easing,
   useReducedMotion,
@@ -8,6 +8,7 @@ import {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {FooterLayout} from '../../components/FooterLayout';
@@ -34,7 +35,7 @@ function useLoopingCoverage() {
 
 export function WelcomeScreen({navigation}) {
   const {t} = useTranslation();
-  const {width, height} = useWindowDimensions();
+  const {width, height} = useSafeAreaFrame();
   const coverage = useLoopingCoverage();
   const sunSize = Math.min(MAX_SUN_SIZE, width - 2 * GUTTER, height * SUN_HEIGHT_RATIO);
   const footer = (

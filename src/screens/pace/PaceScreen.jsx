@@ -1,10 +1,8 @@
-import {useState} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {useEffect, useState} from 'react';
 import {PacePreview} from '../../components/PacePreview';
 import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {ScrollContent} from '../../components/ScrollContent';
 import {SectionLabel} from '../../components/SectionLabel';
 import {SliderRow} from '../../components/SliderRow';
 import {useIsPro} from '../../context/ServicesContext';
@@ -14,17 +12,21 @@ import {useSettingsDraft} from '../../hooks/useSettingsDraft';
 import {AnchorGrid} from './components/AnchorGrid';
 import {BehaviourControls} from './components/BehaviourControls';
 import {PaceControls} from './components/PaceControls';
+import {PreviewLayout} from './components/PreviewLayout';
 import {StylePicker} from './components/StylePicker';
 
 export function PaceScreen() {
   const {t, formatPercent} = useTranslator();
-  const {width, height} = useWindowDimensions();
   const isPro = useIsPro();
   const {settings, bindSetting, updateSettings} = useSettingsDraft();
-  // A locked style is shown in the preview without being stored.
+  // A locked style is shown in the preview, and is stored only once Pro is bought.
   const [lockedStyle, setLockedStyle] = useState(null);
-  const previewedStyle = isPro ? null : lockedStyle;
-  const isLandscape = width > height;
+
+  useEffect(() => {
+    if (!isPro || lockedStyle === null) return;
+    updateSettings({style: lockedStyle});
+    setLockedStyle(null);
+  }, [isPro, lockedStyle, updateSettings]);
 
   function selectStyle(style) {
     const isLocked = isSettingValueLocked('style', style, isPro);
@@ -35,31 +37,24 @@ export function PaceScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('pace.title')} />
-      <View className={`flex-1 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
-        <View className={`pb-2 pt-1 ${isLandscape ? 'w-[280px] pl-2' : 'px-4'}`}>
-          <PacePreview settings={{...settings, style: previewedStyle ?? settings.style}} />
-        </View>
-        <ScrollContent>
-          <SectionLabel label={t('pace.section')} />
-          <PaceControls settings={settings} bindSetting={bindSetting} />
-          <SectionLabel label={t('pace.dotSection')} />
-          <RowGroup>
-            <SliderRow
-              label={t('pace.size')}
-              valueText={t('pace.sizeValue', {percent: formatPercent(settings.maxSizePct)})}
-              {...bindSetting('maxSizePct')}
-            />
-            <AnchorGrid {...bindSetting('anchor')} />
-          </RowGroup>
-          <StylePicker
-            value={settings.style}
-            previewedStyle={previewedStyle}
-            onSelect={selectStyle}
+      <PreviewLayout
+        preview={<PacePreview settings={{...settings, style: lockedStyle ?? settings.style}} />}
+      >
+        <SectionLabel label={t('pace.section')} />
+        <PaceControls settings={settings} bindSetting={bindSetting} />
+        <SectionLabel label={t('pace.dotSection')} />
+        <RowGroup>
+          <SliderRow
+            label={t('pace.size')}
+            valueText={t('pace.sizeValue', {percent: formatPercent(settings.maxSizePct)})}
+            {...bindSetting('maxSizePct')}
           />
-          <SectionLabel label={t('pace.behaviourSection')} />
-          <BehaviourControls />
-        </ScrollContent>
-      </View>
+          <AnchorGrid {...bindSetting('anchor')} />
+        </RowGroup>
+        <StylePicker value={settings.style} previewedStyle={lockedStyle} onSelect={selectStyle} />
+        <SectionLabel label={t('pace.behaviourSection')} />
+        <BehaviourControls />
+      </PreviewLayout>
     </Screen>
   );
 }
