@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {Root} from '../../src/Root';
 import {SUNSPOT_PACKAGE_ID} from '../fakes/createFakeDevice';
 import {OverlayDot} from './OverlayDot';
+import {useClickAfterDragGuard} from './useClickAfterDragGuard';
 import {usePolling} from './usePolling';
 
 const FEED_COLORS = ['#f8c99b', '#b7d0ee', '#c3e1c6'];
@@ -61,8 +62,9 @@ function ForegroundLayer({device}) {
 }
 
 export function Phone({session}) {
+  const guardProps = useClickAfterDragGuard();
   return (
-    <main className="phone">
+    <main className="phone" {...guardProps}>
       <Root launcher={session.launcher} />
       <ForegroundLayer device={session.device} />
     </main>

@@ -188,11 +188,20 @@ body,
 }
 
 @media (min-width: 820px) and (min-height: 560px) {
-  .phone {
+  .phone,
+  body > :has([aria-modal]) {
     width: 390px;
     height: min(844px, 100% - 32px);
     border-radius: 32px;
     outline: 6px solid #3b4560;
+  }
+  /* react-native-web appends a modal to `body`. This lays it over the phone, left of the panel. */
+  body > :has([aria-modal]) {
+    position: fixed;
+    top: 50%;
+    left: calc(50% - (390px + 32px + 380px) / 2);
+    translate: 0 -50%;
+    overflow: hidden;
   }
   .panel {
     position: static;

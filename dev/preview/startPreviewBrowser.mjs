@@ -1,15 +1,20 @@
+import {mkdtemp, rm} from 'node:fs/promises';
 import {fileURLToPath} from 'node:url';
 import {chromium} from 'playwright-core';
 import {createServer} from 'vite';
 import which from 'which';
 
 const CONFIG_FILE = fileURLToPath(new URL('./vite.config.mjs', import.meta.url));
+const CACHE_PREFIX = fileURLToPath(new URL('../../node_modules/.vite-', import.meta.url));
 
 /** Serves the preview on a free local port and starts Chromium from `CHROMIUM_PATH` or `PATH`. */
 export async function startPreviewBrowser() {
   const executablePath = process.env.CHROMIUM_PATH ?? (await which('chromium'));
+  // Servers that share a dependency cache replace each other's files while they build it.
+  const cacheDir = await mkdtemp(CACHE_PREFIX);
   const server = await createServer({
     configFile: CONFIG_FILE,
+    cacheDir,
     logLevel: 'warn',
     server: {host: '127.0.0.1', port: 0, hmr: false, watch: null},
   });
@@ -33,6 +38,7 @@ export async function startPreviewBrowser() {
   async function closePreview() {
     await browser.close();
     await server.close();
+    await rm(cacheDir, {recursive: true, force: true});
   }
 
   return {openPreview, closePreview};
