@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
@@ -12,8 +12,13 @@ export async function runAction(action) {
   await act(flushPromises);
 }
 
+/** Returns the open modal, or undefined. Android sends it every touch and the back gesture. */
+export function findOpenModal() {
+  return screen.UNSAFE_root.findAll(({type}) => type === 'Modal')[0];
+}
+
 export function pressControl(role, name) {
-  const control = screen.getByRole(role, {name});
+  const control = within(findOpenModal() ?? screen.root).getByRole(role, {name});
   return runAction(() => fireEvent.press(control));
 }
 
@@ -44,9 +49,8 @@ export function advanceTimers(durationMs) {
   return runAction(() => jest.advanceTimersByTime(durationMs));
 }
 
-/** Android sends the back gesture to an open modal, and otherwise to the Activity. */
 export function performBackGesture() {
-  const [modal] = screen.UNSAFE_root.findAll(element => element.type === 'Modal');
+  const modal = findOpenModal();
   return runAction(() =>
     modal ? fireEvent(modal, 'requestClose') : DeviceEventEmitter.emit('hardwareBackPress'),
   );
@@ -60,7 +64,7 @@ export function adjustControl(name, actionName) {
 
 /** Jest has no layout pass, so a test supplies the size that Android would report. */
 export function reportLayout(element, layout) {
-  return runAction(() => fireEvent(element, 'layout', {nativeEvent: {layout}}));
+  return runAction(() => fireEvent(element, 'layout', {nativeEvent: {layout}, persist() {}}));
 }
 
 /** Drags through `points` (`{x, y}` within the view) and releases at the last one. */
