@@ -13,7 +13,7 @@ module.exports = {
       colors,
       borderRadius: {card: '20px', hero: '28px'},
       maxWidth: {content: '640px'},
-      // On Android a family name is the file name in `assets/fonts`.
+      // On Android a family name is the file name in `android/app/src/main/assets/fonts`.
       fontFamily: {
         'reddit-regular': ['RedditSans-Regular'],
         'reddit-medium': ['RedditSans-Medium'],

@@ -1,18 +1,18 @@
 @font-face {
   font-family: RedditSans-Regular;
-  src: url('../../assets/fonts/RedditSans-Regular.ttf');
+  src: url('../../android/app/src/main/assets/fonts/RedditSans-Regular.ttf');
 }
 @font-face {
   font-family: RedditSans-Medium;
-  src: url('../../assets/fonts/RedditSans-Medium.ttf');
+  src: url('../../android/app/src/main/assets/fonts/RedditSans-Medium.ttf');
 }
 @font-face {
   font-family: RedditSans-SemiBold;
-  src: url('../../assets/fonts/RedditSans-SemiBold.ttf');
+  src: url('../../android/app/src/main/assets/fonts/RedditSans-SemiBold.ttf');
 }
 @font-face {
   font-family: RedditSans-Bold;
-  src: url('../../assets/fonts/RedditSans-Bold.ttf');
+  src: url('../../android/app/src/main/assets/fonts/RedditSans-Bold.ttf');
 }
 
 html,

@@ -46,7 +46,7 @@ test('during grace, Home says when and where the dot will appear', async () => {
 test('during grace with a dot, Home says when it grows again', async () => {
   await renderApp({coverage: 0.3});
 
-  expect(screen.getByText('Quick checks are free. It grows again in 1:00.')).toBeVisible();
+  expect(screen.getByText('Quick check · grows again in 1:00')).toBeVisible();
 });
 
 test('while running, Home shows the coverage over the credited sun', async () => {

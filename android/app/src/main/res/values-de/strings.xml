@@ -8,7 +8,7 @@
     <string name="widget_description">Deine heutige Bildschirmzeit, dein Ziel und der Punkt</string>
     <string name="widget_title">Heute</string>
     <string name="widget_start_hint">Zum Starten tippen</string>
-    <string name="widget_preview_screen_time">1 h 42 min</string>
-    <string name="widget_preview_goal">von 3 h Ziel</string>
+    <string name="widget_preview_screen_time">1:42 h</string>
+    <string name="widget_preview_goal">Ziel: 3 h</string>
     <string name="widget_preview_coverage" formatted="false">Punkt bei 42 %</string>
 </resources>

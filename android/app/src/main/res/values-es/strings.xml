@@ -8,7 +8,7 @@
     <string name="widget_description">El tiempo de pantalla de hoy, tu objetivo y el punto</string>
     <string name="widget_title">Hoy</string>
     <string name="widget_start_hint">Toca para empezar</string>
-    <string name="widget_preview_screen_time">1 h 42 min</string>
-    <string name="widget_preview_goal">de un objetivo de 3 h</string>
+    <string name="widget_preview_screen_time">1h 42m</string>
+    <string name="widget_preview_goal">Objetivo: 3h</string>
     <string name="widget_preview_coverage" formatted="false">Punto al 42 %</string>
 </resources>

@@ -8,7 +8,7 @@
     <string name="widget_description">Le temps d’écran du jour, votre objectif et le point</string>
     <string name="widget_title">Aujourd’hui</string>
     <string name="widget_start_hint">Touchez pour démarrer</string>
-    <string name="widget_preview_screen_time">1 h 42 min</string>
-    <string name="widget_preview_goal">sur un objectif de 3 h</string>
+    <string name="widget_preview_screen_time">1 h 42</string>
+    <string name="widget_preview_goal">Objectif : 3 h</string>
     <string name="widget_preview_coverage" formatted="false">Point à 42 %</string>
 </resources>

@@ -8,7 +8,7 @@
     <string name="widget_description">Il tempo di utilizzo di oggi, il tuo obiettivo e il punto</string>
     <string name="widget_title">Oggi</string>
     <string name="widget_start_hint">Tocca per iniziare</string>
-    <string name="widget_preview_screen_time">1 h 42 min</string>
-    <string name="widget_preview_goal">su un obiettivo di 3 h</string>
-    <string name="widget_preview_coverage" formatted="false">Punto al 42%</string>
+    <string name="widget_preview_screen_time">1h 42m</string>
+    <string name="widget_preview_goal">Obiettivo: 3h</string>
+    <string name="widget_preview_coverage" formatted="false">Punto: 42%</string>
 </resources>

@@ -8,7 +8,7 @@
     <string name="widget_description">Bugünkü ekran süresi, hedef ve nokta</string>
     <string name="widget_title">Bugün</string>
     <string name="widget_start_hint">Başlamak için dokun</string>
-    <string name="widget_preview_screen_time">1 sa 42 dk</string>
-    <string name="widget_preview_goal">Hedef: 3 sa</string>
+    <string name="widget_preview_screen_time">1sa 42dk</string>
+    <string name="widget_preview_goal">Hedef: 3sa</string>
     <string name="widget_preview_coverage" formatted="false">Nokta %42</string>
 </resources>
