@@ -1,7 +1,8 @@
 /** Without usage access the rules are ignored. An unknown app is neither exempt nor chosen. */
-export function isHiddenByAppRules({permissions, foregroundPackageId}, config) {
+export function isHiddenByAppRules({permissions, foregroundPackageId, isActivityResumed}, config) {
   if (!permissions.usageAccess) return false;
-  const hasRule = config.rulePackageIds.includes(foregroundPackageId);
+  // Sunspot has no rule, and `foregroundPackageId` names the previous app until the next query.
+  const hasRule = !isActivityResumed && config.rulePackageIds.includes(foregroundPackageId);
   return config.settings.appMode === 'exempt' ? hasRule : !hasRule;
 }
 

@@ -1,3 +1,4 @@
+import {SUNSPOT_PACKAGE_ID} from '../../dev/fakes/createFakeDevice';
 import {HOUR_MS, MINUTE_MS} from '../../src/constants/time';
 import {CHAT, MAPS, startSession, takeBreak, VIDEO} from '../support/sessions';
 
@@ -63,6 +64,21 @@ describe('app rules', () => {
       device.setPermission('usageAccess', false);
 
       expect(getSnapshot().status).toBe('active');
+    },
+  );
+
+  test.each([
+    ['exempt', MAPS, 'active'],
+    ['only', VIDEO, 'hidden'],
+  ])(
+    'in mode %s, Sunspot opened from %s is %s before the next foreground query',
+    (appMode, foregroundPackageId, status) => {
+      const options = {appRules, settings: {appMode}, packageId: SUNSPOT_PACKAGE_ID};
+      const {device, getSnapshot} = startSession(options);
+
+      device.emitEvent('deviceChange', {...device.getDeviceState(), foregroundPackageId});
+
+      expect(getSnapshot().status).toBe(status);
     },
   );
 
