@@ -14,8 +14,12 @@ export function createDatabase() {
   return {
     executeSql: (sql, params) => getConnection().executeSync(sql, params).rows,
     deleteFile() {
-      getConnection().delete();
-      connection = null;
+      try {
+        getConnection().delete();
+      } finally {
+        // op-sqlite closes the connection even if it cannot delete the file.
+        connection = null;
+      }
     },
   };
 }
