@@ -1,6 +1,6 @@
-import {DAY_MS, SECOND_MS} from '../../src/constants/time';
 import {createFakeBridge} from './createFakeBridge';
 import {createVirtualClock} from './createVirtualClock';
+import {resolveTileView, resolveWidgetView} from './storedViews';
 
 export const SUNSPOT_PACKAGE_ID = 'com.sunspot';
 export const LAUNCHER_PACKAGE_ID = 'com.example.launcher';
@@ -118,28 +118,7 @@ export function createFakeDevice({clock: clockOptions, system: systemOverrides, 
     emitEvent('deviceChange');
   }
 
-  /** Returns the tile as Kotlin draws it, with the countdown or the stopped label applied. */
-  function getTileView() {
-    const view = system.views.tile;
-    if (view === null) return null;
-    if (!process?.isServiceRunning) {
-      return {...view, label: view.stoppedLabel, isActive: false, opensApp: true};
-    }
-    const remainingMs = (view.pauseEndElapsedMs ?? 0) - clock.state.elapsedMs;
-    if (remainingMs <= 0) return view;
-    const remainingSec = Math.ceil(remainingMs / SECOND_MS);
-    const countdown = `${Math.floor(remainingSec / 60)}:${String(remainingSec % 60).padStart(2, '0')}`;
-    return {...view, label: view.countdownTemplate.replace('{remaining}', countdown)};
-  }
-
-  /** Returns the widget as Kotlin draws it: `expiredView` on any other local date. */
-  function getWidgetView() {
-    const view = system.views.widget;
-    if (view === null) return null;
-    const {wallClockMs, utcOffsetMs} = clock.getTimestamp();
-    const remainingMs = view.expiresAtMs + view.utcOffsetMs - (wallClockMs + utcOffsetMs);
-    return remainingMs > 0 && remainingMs <= DAY_MS ? view : {...view, ...view.expiredView};
-  }
+  const getTileView = () => resolveTileView(system.views.tile, getDeviceState());
 
   return {
     get bridge() {
@@ -156,7 +135,7 @@ export function createFakeDevice({clock: clockOptions, system: systemOverrides, 
     openApp,
     advanceTime,
     getTileView,
-    getWidgetView,
+    getWidgetView: () => resolveWidgetView(system.views.widget, getDeviceState()),
     unlockScreen: () => updateSystem({isScreenOn: true}, 'screenOn'),
     lockScreen: () => updateSystem({isScreenOn: false}, 'screenOff'),
     /** Android stops the service and leaves the process alive. */

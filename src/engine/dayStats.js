@@ -1,7 +1,7 @@
 // `dayStats` is an immutable array, newest first. A row that does not change keeps its identity,
 // which is how the progress writer finds the rows to save.
 
-export const RETAINED_DAY_COUNT = 90;
+const RETAINED_DAY_COUNT = 90;
 
 export function createEmptyDayStat(date, goalMin) {
   return {

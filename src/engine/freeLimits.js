@@ -1,7 +1,7 @@
 // The only module that decides what Pro unlocks. Stored values are never overwritten: the limits
 // are applied when they are read, so regaining Pro restores everything.
 
-export const FREE_RULE_LIMIT = 3;
+const FREE_RULE_LIMIT = 3;
 const FREE_HISTORY_DAYS = 7;
 
 /** The values that the free tier may use. The first one replaces any other stored value. */
