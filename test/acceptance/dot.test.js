@@ -1,5 +1,5 @@
 import {MINUTE_MS, SECOND_MS} from '../../src/constants/time';
-import {MAPS, startSession, VIDEO} from '../support/sessions';
+import {EXEMPT_MAPS_RULES, MAPS, startSession, VIDEO} from '../support/sessions';
 
 test('check 2: a 50 s session counts as an unlock and nothing else', () => {
   const {device, getSnapshot} = startSession();
@@ -33,7 +33,7 @@ test('check 4: a 10 min break takes coverage from 0.6 to 0.22', () => {
 test('check 5: an exempt app hides the dot and holds coverage at 0.3', () => {
   const {device, getSnapshot} = startSession({
     coverage: 0.3,
-    appRules: [{packageId: MAPS, kind: 'exempt'}],
+    appRules: EXEMPT_MAPS_RULES,
   });
 
   device.openApp(MAPS);

@@ -1,6 +1,9 @@
 import appConfig from '../../app.json';
 import colors from '../../src/constants/colors.json';
+import {LANGUAGES} from '../../src/constants/settings';
 import {listAppFiles, listElements, readAppFile} from './androidFiles';
+
+const TRANSLATED_LANGUAGES = LANGUAGES.filter(language => language !== 'en');
 
 function listStringNames(valuesDirectory) {
   return listElements(readAppFile(`src/main/res/${valuesDirectory}/strings.xml`), 'string')
@@ -14,7 +17,7 @@ test('MainActivity starts the component that app.json names', () => {
   expect(source).toContain(`getMainComponentName(): String = "${appConfig.name}"`);
 });
 
-test.each(['de', 'es', 'fr', 'it', 'tr'])('the language %s has every string resource', language => {
+test.each(TRANSLATED_LANGUAGES)('the language %s has every string resource', language => {
   expect(listStringNames(`values-${language}`)).toEqual(listStringNames('values'));
 });
 

@@ -1,6 +1,6 @@
 import {MINUTE_MS} from '../../src/constants/time';
 import {decayCoverage} from '../../src/engine/decay';
-import {MAPS, startSession, takeBreak} from '../support/sessions';
+import {EXEMPT_MAPS_RULES, MAPS, startSession, takeBreak} from '../support/sessions';
 
 test.each([
   ['gentle', 20],
@@ -26,8 +26,11 @@ test.each([
 });
 
 test('coverage clears when the screen turns off in an exempt app', () => {
-  const appRules = [{packageId: MAPS, kind: 'exempt'}];
-  const {device, getSnapshot} = startSession({appRules, packageId: MAPS, coverage: 0.6});
+  const {device, getSnapshot} = startSession({
+    appRules: EXEMPT_MAPS_RULES,
+    packageId: MAPS,
+    coverage: 0.6,
+  });
 
   takeBreak(device, 10 * MINUTE_MS);
 

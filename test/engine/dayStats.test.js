@@ -1,10 +1,10 @@
 import {createSampleHistory} from '../../dev/fakes/createSampleHistory';
 import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../../src/constants/time';
-import {MAPS, startSession, takeBreak} from '../support/sessions';
+import {EXEMPT_MAPS_RULES, MAPS, startSession, takeBreak} from '../support/sessions';
 
 describe('screen time', () => {
   test('includes paused and hidden time', () => {
-    const {device, getSnapshot} = startSession({appRules: [{packageId: MAPS, kind: 'exempt'}]});
+    const {device, getSnapshot} = startSession({appRules: EXEMPT_MAPS_RULES});
 
     device.tapTile();
     device.advanceTime(5 * MINUTE_MS);

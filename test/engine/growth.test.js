@@ -1,5 +1,5 @@
 import {MINUTE_MS, SECOND_MS} from '../../src/constants/time';
-import {MAPS, startSession, takeBreak, VIDEO} from '../support/sessions';
+import {EXEMPT_MAPS_RULES, MAPS, startSession, takeBreak, VIDEO} from '../support/sessions';
 
 /** The growth formula summed in steps of 100 ms, independently of the engine's closed form. */
 function sumGrowth({growMin = 45, startMin = 1, endMin}) {
@@ -27,8 +27,7 @@ describe('growth', () => {
   });
 
   test('hidden time counts toward the session length that speeds growth up', () => {
-    const appRules = [{packageId: MAPS, kind: 'exempt'}];
-    const {device, getSnapshot} = startSession({appRules, packageId: MAPS});
+    const {device, getSnapshot} = startSession({appRules: EXEMPT_MAPS_RULES, packageId: MAPS});
 
     device.advanceTime(20 * MINUTE_MS);
     device.openApp(VIDEO);

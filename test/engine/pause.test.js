@@ -61,16 +61,24 @@ test('a pause keeps running with the screen off', () => {
   expect(getSnapshot().pauseRemainingSec).toBe(120);
 });
 
-test('the count resets at local midnight, and a running pause continues', () => {
-  const {device, getSnapshot} = startSession({
-    startTime: '2027-01-11T23:58:00+01:00',
-    engineState: {pausesUsedToday: 2},
+describe('at local midnight', () => {
+  function pauseUntilAfterMidnight() {
+    const {device, getSnapshot} = startSession({
+      startTime: '2027-01-11T23:58:00+01:00',
+      engineState: {pausesUsedToday: 2},
+    });
+    device.tapTile();
+    device.advanceTime(2 * MINUTE_MS);
+    return getSnapshot();
+  }
+
+  test('the count resets', () => {
+    expect(pauseUntilAfterMidnight().remainingPauseCount).toBe(3);
   });
-  device.tapTile();
 
-  device.advanceTime(2 * MINUTE_MS);
-
-  expect(getSnapshot()).toMatchObject({remainingPauseCount: 3, pauseRemainingSec: 180});
+  test('a running pause continues', () => {
+    expect(pauseUntilAfterMidnight().pauseRemainingSec).toBe(180);
+  });
 });
 
 test('the count does not reset at UTC midnight', () => {

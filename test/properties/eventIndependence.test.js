@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import {MINUTE_MS, SECOND_MS} from '../../src/constants/time';
-import {assertProperty, replayUsage, uninterruptedUsage} from './steps';
+import {assertProperty} from './assertProperty';
+import {replayUsage} from './replayUsage';
+import {uninterruptedUsage} from './steps';
 
 const CLOCK_STEP_NAMES = ['shiftClock', 'setTimeZone'];
 

@@ -3,9 +3,15 @@ import {openSqliteStorage} from '../../src/storage/openSqliteStorage';
 import {getLocalDate} from '../../src/utils/localTime';
 import {restartProcess} from '../support/sessions';
 import {setUpSqlite} from '../support/sqlite';
-import {anyUsage, assertProperty, replayUsage, sumDayStats, uninterruptedUsage} from './steps';
+import {assertProperty} from './assertProperty';
+import {replayUsage} from './replayUsage';
+import {anyUsage, uninterruptedUsage} from './steps';
 
 const openDatabase = setUpSqlite();
+
+function sumDayStats({dayStats}, fieldName) {
+  return dayStats.reduce((sum, dayStat) => sum + dayStat[fieldName], 0);
+}
 
 function checkAfterEachStep(usage, checkHarness) {
   return replayUsage(usage, async (harness, _step, applyStep) => {
@@ -41,14 +47,19 @@ test('coverage stays within 0 to 1', () =>
     });
   }));
 
-test('the engine never fails, and SQLite accepts every write', () =>
+test('the engine never fails', () =>
+  assertProperty(anyUsage, async usage => {
+    await checkAfterEachStep(usage, ({getSnapshot}) => {
+      expect(getSnapshot().hasFailed).toBe(false);
+    });
+  }));
+
+test('SQLite accepts every write', () =>
   assertProperty(anyUsage, async usage => {
     const consoleWarn = jest.spyOn(console, 'warn');
     const storage = openSqliteStorage(openDatabase().executeSql);
 
-    await checkAfterEachStep({...usage, storage}, ({getSnapshot}) => {
-      expect(getSnapshot().hasFailed).toBe(false);
-    });
+    await replayUsage({...usage, storage});
 
     expect(consoleWarn).not.toHaveBeenCalled();
   }));

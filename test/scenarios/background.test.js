@@ -3,7 +3,7 @@ import {createFakeBilling} from '../../dev/fakes/createFakeBilling';
 import {SUNSPOT_PACKAGE_ID} from '../../dev/fakes/createFakeDevice';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../src/constants/time';
 import {flushPromises} from '../support/flushPromises';
-import {MAPS, startSession} from '../support/sessions';
+import {EXEMPT_MAPS_RULES, startSession} from '../support/sessions';
 
 describe('killed in use at 10:00 and opened at 14:00', () => {
   function getSnapshotAfterGap() {
@@ -59,7 +59,7 @@ test('8 h with the screen off cause no tick or write', () => {
   const {device, storage} = startSession({
     startTime: '2027-01-11T23:00:00+01:00',
     coverage: 0.8,
-    appRules: [{packageId: MAPS, kind: 'exempt'}],
+    appRules: EXEMPT_MAPS_RULES,
   });
   device.tapTile();
   device.lockScreen();

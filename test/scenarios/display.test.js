@@ -1,14 +1,12 @@
 // Failures that users have reported against similar apps: the overlay and the system views.
 import {HOUR_MS, MINUTE_MS} from '../../src/constants/time';
-import {MAPS, startSession, takeBreak} from '../support/sessions';
-
-const EXEMPT_RULES = [{packageId: MAPS, kind: 'exempt'}];
+import {EXEMPT_MAPS_RULES, MAPS, startSession, takeBreak} from '../support/sessions';
 
 // A usage query without results sends no event, and the device state keeps the last known app.
 test('5 min in an exempt app without a foreground event never draw the dot', () => {
   const {device, getSnapshot} = startSession({
     packageId: MAPS,
-    appRules: EXEMPT_RULES,
+    appRules: EXEMPT_MAPS_RULES,
     coverage: 0.3,
   });
   const {overlayUpdates} = device.counters;
@@ -76,7 +74,7 @@ describe('with tap blocking off', () => {
     ['paused', 1, device => device.tapTile()],
     ['hidden', 1, device => device.openApp(MAPS)],
   ])('no window exists while %s', (_name, coverage, applyStep) => {
-    const {device} = startSession({coverage, appRules: EXEMPT_RULES});
+    const {device} = startSession({coverage, appRules: EXEMPT_MAPS_RULES});
 
     applyStep(device);
 

@@ -92,19 +92,29 @@ describe('saveProgress', () => {
     expect(storage.listDayStats()).toEqual(dayStats);
   });
 
-  test('reports a full disk, and works again once there is space', () => {
+  describe('on a full disk', () => {
     const manyDays = Array.from({length: 500}, (_, index) => ({
       ...dayStats[0],
       date: `${2000 + index}-01-01`,
     }));
     const saveManyDays = () => storage.saveProgress({...PROGRESS, dayStats: manyDays});
-    database.executeSql('PRAGMA max_page_count = 1', []);
-    expect(saveManyDays).toThrow('database or disk is full');
 
-    database.executeSql('PRAGMA max_page_count = 1000', []);
-    saveManyDays();
+    beforeEach(() => {
+      database.executeSql('PRAGMA max_page_count = 1', []);
+    });
 
-    expect(storage.listDayStats()).toHaveLength(500);
+    test('throws the error of the write, not of the rollback', () => {
+      expect(saveManyDays).toThrow('database or disk is full');
+    });
+
+    test('works again once there is space', () => {
+      expect(saveManyDays).toThrow();
+      database.executeSql('PRAGMA max_page_count = 1000', []);
+
+      saveManyDays();
+
+      expect(storage.listDayStats()).toHaveLength(500);
+    });
   });
 
   test('leaves no trace of a deleted day in the file', () => {

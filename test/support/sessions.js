@@ -4,6 +4,8 @@ export const VIDEO = 'com.example.video';
 export const CHAT = 'com.example.chat';
 export const MAPS = 'com.example.maps';
 
+export const EXEMPT_MAPS_RULES = Object.freeze([{packageId: MAPS, kind: 'exempt'}]);
+
 /** Returns a harness whose screen has just been unlocked into `packageId`. */
 export function startSession({packageId = VIDEO, ...options} = {}) {
   const harness = createHarness(options);

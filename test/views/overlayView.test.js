@@ -1,7 +1,7 @@
 import {SUNSPOT_PACKAGE_ID} from '../../dev/fakes/createFakeDevice';
 import {GRADIENT_STOPS_BY_STYLE} from '../../src/constants/dotStyles';
 import {HOUR_MS, MINUTE_MS} from '../../src/constants/time';
-import {MAPS, startSession, takeBreak} from '../support/sessions';
+import {EXEMPT_MAPS_RULES, MAPS, startSession, takeBreak} from '../support/sessions';
 
 test.each(['solid', 'soft', 'corona'])('the %s style is drawn at an alpha of 0.8', style => {
   const {device} = startSession({isPro: true, coverage: 0.5, settings: {style}});
@@ -81,10 +81,7 @@ describe('visible recovery', () => {
   test.each([
     ['there was no dot', {coverage: 0}],
     ['the unlock opens Sunspot', {coverage: 1, packageId: SUNSPOT_PACKAGE_ID}],
-    [
-      'the unlock opens an exempt app',
-      {coverage: 1, packageId: MAPS, appRules: [{packageId: MAPS, kind: 'exempt'}]},
-    ],
+    ['the unlock opens an exempt app', {coverage: 1, packageId: MAPS, appRules: EXEMPT_MAPS_RULES}],
   ])('it does not play when %s', (_name, options) => {
     const {device} = startSession(options);
 

@@ -26,14 +26,22 @@ test.each([
   expect(device.system.views.tile).toMatchObject({...expectedView, pauseEndElapsedMs: null});
 });
 
-test('paused: the label counts down from one view', () => {
+test('paused: the label counts down', () => {
+  const {device} = startSession();
+  device.tapTile();
+
+  device.advanceTime(48 * SECOND_MS);
+
+  expect(device.getTileView().label).toBe('Paused 4:12');
+});
+
+test('paused: the countdown sends no further view', () => {
   const {device} = startSession();
   device.tapTile();
   const {tileUpdates} = device.counters;
 
   device.advanceTime(48 * SECOND_MS);
 
-  expect(device.getTileView().label).toBe('Paused 4:12');
   expect(device.counters.tileUpdates).toBe(tileUpdates);
 });
 

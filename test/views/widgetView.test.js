@@ -1,5 +1,5 @@
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../src/constants/time';
-import {CHAT, MAPS, startSession, VIDEO} from '../support/sessions';
+import {CHAT, EXEMPT_MAPS_RULES, startSession, VIDEO} from '../support/sessions';
 
 const startDay = ({screenMin, goalMin, ...options}) =>
   startSession({
@@ -79,7 +79,7 @@ test('is refreshed within each minute of use', () => {
 });
 
 test('app switches do not refresh it more than once a minute', () => {
-  const {device} = startSession({appRules: [{packageId: MAPS, kind: 'exempt'}]});
+  const {device} = startSession({appRules: EXEMPT_MAPS_RULES});
   device.advanceTime(2 * MINUTE_MS);
   const {widgetUpdates} = device.counters;
 
