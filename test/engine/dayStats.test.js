@@ -44,6 +44,17 @@ describe('longest break', () => {
     expect(getSnapshot().todayStat.longestBreakSec).toBe(3600);
   });
 
+  test('a clock change during a break does not change its length', () => {
+    const {device, getSnapshot} = startSession();
+    device.lockScreen();
+
+    device.setWallClock('2027-01-11T18:00:00+01:00');
+    device.advanceTime(HOUR_MS);
+    device.unlockScreen();
+
+    expect(getSnapshot().todayStat.longestBreakSec).toBe(3600);
+  });
+
   test('the whole break belongs to the day on which it ends', () => {
     const {device, storage} = startSession({startTime: '2027-01-11T23:00:00+01:00'});
 

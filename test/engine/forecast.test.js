@@ -43,6 +43,16 @@ test.each([
   expect(Math.round((getSnapshot().todayStat.darkestAt - startMs) / MINUTE_MS)).toBe(totalityMin);
 });
 
+test('the forecast during a pause counts from the end of the pause', () => {
+  const {device, getSnapshot} = startSession();
+  device.tapTile();
+  const {totalityMin} = getSnapshot();
+
+  device.advanceTime(5 * MINUTE_MS);
+
+  expect(getSnapshot().totalityMin).toBe(totalityMin);
+});
+
 test('the forecast is 0 at totality', () => {
   expect(startSession({coverage: 1}).getSnapshot().totalityMin).toBe(0);
 });

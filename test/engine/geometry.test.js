@@ -67,10 +67,13 @@ describe('drift', () => {
     expect(Math.max(...stepsPx)).toBeLessThanOrEqual(2);
   });
 
-  test('holds still during a pause', () => {
+  test.each([
+    ['a pause', device => device.tapTile()],
+    ['a call', device => device.setCallType('voip')],
+  ])('stops during %s', (_name, hideDot) => {
     const {device, getSnapshot} = startSession({isPro: true, settings: {drift: true}});
     device.advanceTime(2 * MINUTE_MS);
-    device.tapTile();
+    hideDot(device);
     const {driftX, driftY} = getSnapshot();
 
     device.advanceTime(4 * MINUTE_MS);

@@ -67,6 +67,44 @@ describe('refresh at launch', () => {
     },
   );
 
+  test('runs at the next resume after the store was unavailable', async () => {
+    const billing = createFakeBilling({
+      purchase: createFakePurchase(),
+      restoreOutcome: 'unavailable',
+    });
+    const {device, getServices} = startSession({billing});
+    await resumeActivity(device);
+
+    billing.state.restoreOutcome = 'success';
+    await resumeActivity(device);
+
+    expect(getServices().purchases.getSnapshot().isPro).toBe(true);
+  });
+
+  test('retries a failed acknowledgement at the next resume of the same process', async () => {
+    const billing = createFakeBilling({acknowledgeOutcome: 'error'});
+    const {device, getServices} = startSession({billing});
+    await getServices().purchases.buyPro();
+    await flushPromises();
+
+    billing.state.acknowledgeOutcome = 'success';
+    await resumeActivity(device);
+
+    expect(billing.state.purchase.isAcknowledged).toBe(true);
+  });
+
+  test('does not run while a purchase is in progress', async () => {
+    const {device, billing, getServices} = startSession({
+      billing: createFakeBilling({buyOutcome: 'hang'}),
+    });
+    const restore = jest.spyOn(billing, 'restore');
+    getServices().purchases.buyPro();
+
+    await resumeActivity(device);
+
+    expect(restore).not.toHaveBeenCalled();
+  });
+
   test('a slow result does not remove a purchase made in the meantime', async () => {
     const {device, billing, getServices} = startSession();
     let resolveQuery;

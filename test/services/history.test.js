@@ -61,6 +61,14 @@ describe('deleteHistory', () => {
     expect(storage.listDayStats()).toEqual([]);
   });
 
+  test("removes Home's notices about the deleted time", () => {
+    const {getServices, getSnapshot} = startSession({engineState: {interruptionSec: 3600}});
+
+    getServices().history.deleteHistory();
+
+    expect(getSnapshot()).toMatchObject({interruptionSec: null, lastBreak: null});
+  });
+
   test('keeps the dot and the used pauses', () => {
     const {device, getServices, getSnapshot} = startSession({coverage: 0.5});
     device.tapTile();

@@ -41,6 +41,11 @@ describe('foreground tracking', () => {
     ],
     ['while off', {appRules: EXEMPT_MAPS_RULES, settings: {enabled: false}}, false],
     [
+      'without the overlay permission',
+      {appRules: EXEMPT_MAPS_RULES, system: {permissions: {overlay: false, usageAccess: true}}},
+      false,
+    ],
+    [
       'without usage access',
       {appRules: EXEMPT_MAPS_RULES, system: {permissions: {overlay: true, usageAccess: false}}},
       false,
@@ -68,6 +73,30 @@ describe('the service', () => {
     device.rebootDevice(MINUTE_MS);
 
     expect(device.isProcessRunning()).toBe(false);
+  });
+
+  test('switching off after Android stopped it also cancels the start at boot', () => {
+    const {device, getServices} = startSession();
+    device.stopService();
+
+    getServices().settings.updateSettings({enabled: false});
+
+    expect(device.system.isServiceEnabled).toBe(false);
+  });
+
+  test('is stopped if Android starts it while the switch is off', () => {
+    const {device} = startSession({settings: {enabled: false}, system: {isServiceEnabled: true}});
+
+    expect(device.getDeviceState().isServiceRunning).toBe(false);
+  });
+
+  test('restartEngine does not start it while the switch is off', () => {
+    const {device, getServices} = startSession({settings: {enabled: false}});
+    const startService = jest.spyOn(device.bridge, 'startService');
+
+    getServices().engine.restartEngine();
+
+    expect(startService).not.toHaveBeenCalled();
   });
 
   test('switching on before a stop has completed starts it again', () => {

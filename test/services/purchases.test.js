@@ -134,6 +134,13 @@ describe('restorePurchases', () => {
     expect(purchases.getSnapshot().isPro).toBe(isPro);
   });
 
+  test('prefers a completed purchase to a pending one', async () => {
+    const {purchases, billing} = createPurchaseHarness();
+    billing.restore = async () => [createFakePurchase({isPending: true}), createFakePurchase()];
+
+    expect(await purchases.restorePurchases()).toBe('restored');
+  });
+
   test.each(['unavailable', 'error'])('%s keeps the cached entitlement', async restoreOutcome => {
     const {purchases, storage} = createPurchaseHarness({restoreOutcome}, {isPro: true});
 

@@ -77,6 +77,17 @@ describe('reboot', () => {
     expect(getSnapshot()).toMatchObject({status: 'active', todayStat: {unlocks: 2}});
   });
 
+  test('without a new boot count, a reset monotonic clock falls back to the wall clock', () => {
+    const {device, getSnapshot} = startSession({coverage: 0.6});
+    device.killProcess();
+    device.advanceTime(10 * MINUTE_MS);
+    device.clockState.elapsedMs = 0;
+
+    device.startProcess();
+
+    expect(getSnapshot().coverage).toBeCloseTo(0.6 / Math.E, 10);
+  });
+
   test('a clock that is earlier after the boot counts as no time', () => {
     const {device, getSnapshot} = startSession({coverage: 0.6});
     device.tapTile();
@@ -111,6 +122,34 @@ describe('interruption notice', () => {
     openAfterKill(device, gapSec * SECOND_MS);
 
     expect(getSnapshot()).toMatchObject({interruptionSec, todayStat: {isPartial}});
+  });
+
+  test('a kill in use is reported, even if Android restarts the service', () => {
+    const {device, getSnapshot} = startSession();
+
+    restartProcess(device, HOUR_MS);
+
+    expect(getSnapshot().interruptionSec).toBe(3600);
+  });
+
+  test('a kill with the screen off is reported if the user has to open the app', () => {
+    const {device, getSnapshot} = startSession();
+    device.lockScreen();
+
+    openAfterKill(device, HOUR_MS);
+
+    expect(getSnapshot().interruptionSec).toBe(3600);
+  });
+
+  test('a clock change while the service is stopped does not change the gap', () => {
+    const {device, getSnapshot} = startSession();
+    device.stopService();
+
+    device.setWallClock('2027-01-11T18:00:00+01:00');
+    device.advanceTime(HOUR_MS);
+    device.openApp(SUNSPOT_PACKAGE_ID);
+
+    expect(getSnapshot().interruptionSec).toBe(3600);
   });
 
   test('a gap across midnight marks both days as partly recorded', () => {
