@@ -19,7 +19,7 @@ export function AppRow({app, note, isChecked, disabled = false, onPress}) {
         subtitle={note}
       >
         <View className={`h-6 w-6 items-center justify-center rounded-lg border-2 ${boxClasses}`}>
-          {isChecked && <Icon name="check" color="onPrimary" size={12} />}
+          {isChecked && <Icon name="check" color="onPrimary" size={14} />}
         </View>
       </Row>
     </View>

@@ -20,13 +20,13 @@ export function Banner({
   return (
     <View
       aria-live="polite"
-      className={`flex-row flex-wrap items-center gap-3 rounded-card px-4 py-3.5 ${TINT_CLASSES[color]} ${className}`}
+      className={`flex-row gap-3 rounded-card px-4 py-3.5 ${TINT_CLASSES[color]} ${className}`}
     >
-      <View className={`shrink grow flex-row gap-3 ${isStacked ? 'basis-full' : 'basis-44'}`}>
-        <View className="pt-px">
-          <Icon name={icon} color={color} />
-        </View>
-        <View className="flex-1 gap-0.5">
+      <View className="pt-px">
+        <Icon name={icon} color={color} />
+      </View>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-2.5">
+        <View className={`shrink grow gap-0.5 self-start ${isStacked ? 'basis-full' : 'basis-40'}`}>
           {title && <AppText variant="control">{title}</AppText>}
           {body && (
             <AppText variant="caption" color="textMuted">
@@ -34,11 +34,17 @@ export function Banner({
             </AppText>
           )}
         </View>
+        {action && <Button isCompact className="-my-1 shrink" {...action} />}
+        {onDismiss && (
+          <Button
+            isCompact
+            variant="text"
+            className="-my-1"
+            label={t('common.close')}
+            onPress={onDismiss}
+          />
+        )}
       </View>
-      {onDismiss && (
-        <Button isCompact variant="text" label={t('common.close')} onPress={onDismiss} />
-      )}
-      {action && <Button isCompact className={isStacked ? 'shrink grow' : 'shrink'} {...action} />}
     </View>
   );
 }

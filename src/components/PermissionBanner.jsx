@@ -4,7 +4,7 @@ import {useOpenSystemSettings} from '../context/SystemSettingsContext';
 import {Banner} from './Banner';
 
 /** Says what a missing permission costs, unless given another `body`, and offers to grant it. */
-export function PermissionBanner({permissionName, title, body}) {
+export function PermissionBanner({permissionName, title, body, buttonVariant}) {
   const {t} = useTranslation();
   const openSystemSettings = useOpenSystemSettings();
   return (
@@ -12,7 +12,11 @@ export function PermissionBanner({permissionName, title, body}) {
       icon={PERMISSIONS.find(({name}) => name === permissionName).icon}
       title={title ?? t(`permissions.${permissionName}.title`)}
       body={body ?? t(`permissions.${permissionName}.consequence`)}
-      action={{label: t('common.grant'), onPress: () => openSystemSettings(permissionName)}}
+      action={{
+        label: t('common.grant'),
+        variant: buttonVariant,
+        onPress: () => openSystemSettings(permissionName),
+      }}
     />
   );
 }

@@ -2,7 +2,7 @@ import colors from '../../src/constants/colors.json';
 import {ILLUSTRATION_COLORS} from '../../src/constants/theme';
 import {getContrastRatio, MIN_TEXT_CONTRAST} from '../support/getContrastRatio';
 
-const NEUTRAL_BACKGROUNDS = ['background', 'backgroundEnd', 'surface', 'surfaceMuted'];
+const NEUTRAL_BACKGROUNDS = ['background', 'backgroundEnd', 'surface', 'surfaceMuted', 'control'];
 const TINTED_BACKGROUNDS = ['primarySurface', 'successSurface'];
 const BACKGROUNDS_BY_TEXT_TOKEN = {
   text: [...NEUTRAL_BACKGROUNDS, ...TINTED_BACKGROUNDS, 'surfaceRaised'],

@@ -85,6 +85,7 @@ export function GuidedStartScreen() {
             <PermissionBanner
               key={name}
               permissionName={name}
+              buttonVariant="secondary"
               body={
                 name === 'usageAccess' && hasNavigationApps
                   ? t('onboarding.navigationNeedsAccess')

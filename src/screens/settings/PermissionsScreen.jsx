@@ -63,6 +63,7 @@ export function PermissionsScreen() {
             body={t('permissions.restrictedHint')}
             action={{
               label: t('permissions.openAppInfo'),
+              variant: 'secondary',
               onPress: () => openSystemSettings('appInfo'),
             }}
           />

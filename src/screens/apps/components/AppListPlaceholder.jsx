@@ -22,7 +22,7 @@ export function AppListPlaceholder({isLoaded, hasFailed, query, onRetry}) {
   if (isLoaded || hasFailed) {
     return (
       <EmptyState icon="apps" title={t('apps.loadFailedTitle')} body={t('apps.loadFailedBody')}>
-        <Button label={t('common.retry')} onPress={onRetry} />
+        <Button label={t('common.retry')} className="min-w-40" onPress={onRetry} />
       </EmptyState>
     );
   }

@@ -28,7 +28,11 @@ export function PermissionGuidance({permission, isGranted, wasDeclined}) {
       title={t('permissions.notGrantedTitle')}
       body={`${instruction} ${t('permissions.restrictedHint')}`}
       isStacked
-      action={{label: t('permissions.openAppInfo'), onPress: () => openSystemSettings('appInfo')}}
+      action={{
+        label: t('permissions.openAppInfo'),
+        variant: 'secondary',
+        onPress: () => openSystemSettings('appInfo'),
+      }}
     />
   );
 }
