@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useTranslator} from '../context/TranslatorContext';
 import {forecastPace} from '../engine/forecast';
 import {getPace} from '../engine/pace';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {AppText} from './AppText';
 import {PaceCurve} from './graphics/PaceCurve';
 import {PhonePreview} from './graphics/PhonePreview';
@@ -13,9 +14,10 @@ const PHONE_HEIGHT = 168;
 // The card is pinned above the controls, so its text must leave room for them.
 const MAX_FONT_SCALE = 1.3;
 
-/** The dot at full size on a phone, beside its growth and clearing curve. */
+/** The dot at full size on a phone, beside its pace in words and, where it fits, as a curve. */
 export function PacePreview({settings}) {
   const {t, formatMinutes, formatPercent} = useTranslator();
+  const isLargeText = useIsLargeText();
   const {growMin, clearMin} = getPace(settings);
   const forecast = useMemo(
     () => forecastPace({growMin, clearMin}, CURVE_SAMPLE_COUNT),
@@ -32,14 +34,15 @@ export function PacePreview({settings}) {
       <View accessible role="img" aria-label={previewLabel}>
         <PhonePreview height={PHONE_HEIGHT} settings={settings} />
       </View>
-      <View className="flex-1">
+      {/* The height is fixed, so that text that wraps during a drag does not move the slider. */}
+      <View className="flex-1 justify-center" style={{height: PHONE_HEIGHT}}>
         <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('pace.fullIn', {duration: formatMinutes(forecast.totalityMin)})}
         </AppText>
         <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('pace.clearIn', {duration: formatMinutes(clearMin)})}
         </AppText>
-        <PaceCurve forecast={forecast} />
+        {!isLargeText && <PaceCurve forecast={forecast} />}
       </View>
     </HeroCard>
   );

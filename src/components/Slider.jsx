@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {useLayoutWidth} from '../hooks/useLayoutWidth';
+import {useLayoutSize} from '../hooks/useLayoutSize';
 import {clamp} from '../utils/clamp';
 import {createDragOrTapGesture} from '../utils/createDragGesture';
 import {Adjustable} from './Adjustable';
@@ -11,7 +11,7 @@ const THUMB_SIZE = 28;
 /** Calls `onDrag` while the finger moves, and `onChange` once for the value to keep. */
 export function Slider({label, value, valueText, range, onDrag, onChange}) {
   const {min, max, step} = range;
-  const [width, onLayout] = useLayoutWidth();
+  const [{width}, onLayout] = useLayoutSize();
   const travel = Math.max(1, width - THUMB_SIZE);
   const thumbOffset = ((value - min) / (max - min)) * travel;
 

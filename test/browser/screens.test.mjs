@@ -74,6 +74,21 @@ describe('the screens in the preview', () => {
       assert.equal(await readStoredSetting(page, 'maxSizePct'), 100);
     }));
 
+  test('the controls do not move when the text of the pace preview wraps', () =>
+    runOnPhone(createScenario(), async ({page, phone}) => {
+      await pressButton(phone, 'Pace & Appearance');
+      const firstLabel = phone.getByRole('heading', {name: 'Pace', exact: true});
+      const previewText = phone.getByText(/^Almost gone after/);
+      await page.setViewportSize({width: 412, height: 640});
+      const initialLabelBox = await firstLabel.boundingBox();
+      const initialTextBox = await previewText.boundingBox();
+
+      await page.setViewportSize({width: 340, height: 640});
+
+      assert.ok((await previewText.boundingBox()).height > initialTextBox.height);
+      assert.equal((await firstLabel.boundingBox()).y, initialLabelBox.y);
+    }));
+
   test('a drag across the anchor grid moves the dot', () =>
     runInPreview({scenario: createScenario()}, async ({page, phone}) => {
       await pressButton(phone, 'Pace & Appearance');

@@ -1,26 +1,24 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {Line, Polygon, Polyline} from 'react-native-svg';
 import {ILLUSTRATION_COLORS} from '../../constants/theme';
 import {useTheme} from '../../context/ThemeContext';
 import {useTranslator} from '../../context/TranslatorContext';
-import {useLayoutWidth} from '../../hooks/useLayoutWidth';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {AppText} from '../AppText';
 
-const HEIGHT = 68;
 const STROKE_WIDTH = 2.5;
-const BASELINE_Y = HEIGHT - STROKE_WIDTH;
 
-function Curve({values, startX, endX, color}) {
+function Curve({values, startX, endX, baselineY, color}) {
   const points = values
     .map((coverage, index) => {
       const x = startX + ((endX - startX) * index) / (values.length - 1);
-      return `${x},${BASELINE_Y - coverage * (BASELINE_Y - STROKE_WIDTH)}`;
+      return `${x},${baselineY - coverage * (baselineY - STROKE_WIDTH)}`;
     })
     .join(' ');
   return (
     <>
       <Polygon
-        points={`${startX},${BASELINE_Y} ${points} ${endX},${BASELINE_Y}`}
+        points={`${startX},${baselineY} ${points} ${endX},${baselineY}`}
         fill={color}
         opacity={0.16}
       />
@@ -49,27 +47,37 @@ function CurveLabel({label, duration, className}) {
   );
 }
 
-/** Coverage over one session and one break, on a shared time axis. The text beside it says the same. */
+/** Coverage over one session and one break, in the height that its parent leaves free. */
 export function PaceCurve({forecast}) {
   const {t, formatMinutes} = useTranslator();
   const {colors} = useTheme();
-  const [width, onLayout] = useLayoutWidth();
+  const [{width, height}, onLayout] = useLayoutSize();
   const {totalityMin, clearMin, growthCurve, clearingCurve} = forecast;
+  const baselineY = height - STROKE_WIDTH;
   const endX = width - STROKE_WIDTH;
   const peakX = STROKE_WIDTH + ((endX - STROKE_WIDTH) * totalityMin) / (totalityMin + clearMin);
 
   return (
-    <View aria-hidden className="mt-2.5 gap-1" onLayout={onLayout}>
-      <Svg width="100%" height={HEIGHT}>
-        <Line x1={0} x2={width} y1={BASELINE_Y} y2={BASELINE_Y} stroke={colors.border} />
-        <Curve
-          values={clearingCurve}
-          startX={peakX}
-          endX={endX}
-          color={ILLUSTRATION_COLORS.clearing}
-        />
-        <Curve values={growthCurve} startX={STROKE_WIDTH} endX={peakX} color={colors.chart} />
-      </Svg>
+    <View aria-hidden className="mt-2.5 flex-1 gap-1">
+      <View className="flex-1" onLayout={onLayout}>
+        <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+          <Line x1={0} x2={width} y1={baselineY} y2={baselineY} stroke={colors.border} />
+          <Curve
+            values={clearingCurve}
+            startX={peakX}
+            endX={endX}
+            baselineY={baselineY}
+            color={ILLUSTRATION_COLORS.clearing}
+          />
+          <Curve
+            values={growthCurve}
+            startX={STROKE_WIDTH}
+            endX={peakX}
+            baselineY={baselineY}
+            color={colors.chart}
+          />
+        </Svg>
+      </View>
       <View className="flex-row justify-between gap-2">
         <CurveLabel
           label={t('pace.inUse')}

@@ -3,21 +3,20 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import Svg, {Line, Path, Rect} from 'react-native-svg';
 import {Adjustable} from '../../../components/Adjustable';
-import {AppText} from '../../../components/AppText';
 import {ANIMATION_DURATION_MS} from '../../../constants/theme';
 import {useSettings} from '../../../context/ServicesContext';
 import {useTheme} from '../../../context/ThemeContext';
 import {useTranslator} from '../../../context/TranslatorContext';
 import {useEasedValue} from '../../../hooks/useEasedValue';
-import {useLayoutWidth} from '../../../hooks/useLayoutWidth';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import {clamp} from '../../../utils/clamp';
 import {createDragOrTapGesture} from '../../../utils/createDragGesture';
 import {createChartLayout} from '../chartLayout';
+import {SelectionLabel, ValueAxis} from './ChartLabels';
 import {DateAxis} from './DateAxis';
 
 const HEIGHT = 150;
 const MAX_BAR_RADIUS = 8;
-const LABEL_HEIGHT = 15;
 
 function Bars({layout}) {
   const {colors} = useTheme();
@@ -44,22 +43,12 @@ function Bars({layout}) {
   );
 }
 
-function ScaleLabel({text, y}) {
-  return (
-    <View className="absolute right-0" style={{top: y - LABEL_HEIGHT / 2}}>
-      <AppText variant="footnote" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1}>
-        {text}
-      </AppText>
-    </View>
-  );
-}
-
 /** A tap or drag selects the nearest bar, so bars too thin to touch are still selectable. */
 export function BarChart({summary, selectedIndex, selectedText, onSelect}) {
-  const {t, formatMinutes} = useTranslator();
+  const {t} = useTranslator();
   const {colors} = useTheme();
   const {goalMin} = useSettings();
-  const [width, onLayout] = useLayoutWidth();
+  const [{width}, onLayout] = useLayoutSize();
   const {dates, dayStats} = summary;
   const layout = createChartLayout({
     dates,
@@ -78,51 +67,52 @@ export function BarChart({summary, selectedIndex, selectedText, onSelect}) {
   });
   const selectedX = (selectedIndex + 0.5) * layout.slotWidth;
   const scaleY = layout.getY(layout.scaleMin);
-  const goalY = goalMin === null ? Infinity : layout.getY(goalMin);
 
   return (
-    <View className="flex-row">
-      <View className="flex-1 gap-1.5">
-        <GestureDetector gesture={gesture} touchAction="pan-y">
-          <Adjustable
-            label={t('log.chart')}
-            valueText={selectedText}
-            onStep={direction => selectIndex(selectedIndex + direction)}
-            onLayout={onLayout}
-          >
-            <Svg width="100%" height={HEIGHT}>
-              <Line x1={0} x2={width} y1={scaleY} y2={scaleY} stroke={colors.border} />
-              <Line
-                x1={selectedX}
-                x2={selectedX}
-                y1={0}
-                y2={HEIGHT - 2}
-                stroke={colors.text}
-                strokeWidth={1.5}
-              />
-            </Svg>
-            <Bars layout={layout} />
-            <View className="absolute inset-0">
+    <>
+      <SelectionLabel
+        text={selectedText}
+        position={(selectedIndex + 0.5) / dates.length}
+        chartWidth={width}
+      />
+      <View className="flex-row">
+        <View className="flex-1 gap-1.5">
+          <GestureDetector gesture={gesture} touchAction="pan-y">
+            <Adjustable
+              label={t('log.chart')}
+              valueText={selectedText}
+              onStep={direction => selectIndex(selectedIndex + direction)}
+              onLayout={onLayout}
+            >
               <Svg width="100%" height={HEIGHT}>
-                <Path
-                  d={layout.goalPath}
-                  fill="none"
+                <Line x1={0} x2={width} y1={scaleY} y2={scaleY} stroke={colors.border} />
+                <Line
+                  x1={selectedX}
+                  x2={selectedX}
+                  y1={0}
+                  y2={HEIGHT - 2}
                   stroke={colors.text}
-                  strokeOpacity={0.7}
-                  strokeDasharray={[4, 3]}
+                  strokeWidth={1.5}
                 />
               </Svg>
-            </View>
-          </Adjustable>
-        </GestureDetector>
-        <DateAxis dates={dates} selectedIndex={selectedIndex} />
+              <Bars layout={layout} />
+              <View className="absolute inset-0">
+                <Svg width="100%" height={HEIGHT}>
+                  <Path
+                    d={layout.goalPath}
+                    fill="none"
+                    stroke={colors.text}
+                    strokeOpacity={0.7}
+                    strokeDasharray={[4, 3]}
+                  />
+                </Svg>
+              </View>
+            </Adjustable>
+          </GestureDetector>
+          <DateAxis dates={dates} selectedIndex={selectedIndex} />
+        </View>
+        <ValueAxis layout={layout} goalMin={goalMin} />
       </View>
-      <View aria-hidden className="w-12">
-        {goalY - scaleY > LABEL_HEIGHT && (
-          <ScaleLabel text={formatMinutes(layout.scaleMin)} y={scaleY} />
-        )}
-        {goalMin !== null && <ScaleLabel text={formatMinutes(goalMin)} y={goalY} />}
-      </View>
-    </View>
+    </>
   );
 }

@@ -38,7 +38,6 @@ export function ChartCard({summary}) {
           />
         )}
       </View>
-      <SelectionLabel text={selectedText} position={(selectedIndex + 0.5) / dates.length} />
       <BarChart
         summary={summary}
         selectedIndex={selectedIndex}
@@ -46,20 +45,5 @@ export function ChartCard({summary}) {
         onSelect={setSelectedIndex}
       />
     </Card>
-  );
-}
-
-/** Slides with `position` (0 to 1), so that the selected bar's marker always ends beneath it. */
-function SelectionLabel({text, position}) {
-  return (
-    <View aria-hidden className="mr-12 mt-3 flex-row">
-      <View style={{flexGrow: position}} />
-      <View className="shrink rounded-lg bg-surfaceMuted px-2.5 py-1">
-        <AppText variant="badge" isCounter>
-          {text}
-        </AppText>
-      </View>
-      <View style={{flexGrow: 1 - position}} />
-    </View>
   );
 }
