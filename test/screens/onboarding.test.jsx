@@ -6,6 +6,7 @@ import {
   pressButton,
   pressButtons,
   pressControl,
+  reportLayout,
   runAction,
 } from '../support/userActions';
 
@@ -41,6 +42,20 @@ describe.each([
 
     expect(getHeading(title)).toBeVisible();
     expect(screen.getByText(stepLabel)).toBeVisible();
+  });
+
+  test.each([
+    ['draws its illustration in 300 dp of free height', 300, 1],
+    ['omits its illustration in 60 dp of free height', 60, 0],
+  ])('%s', async (_, height, expectedChildCount) => {
+    await openStep();
+    const illustration = screen
+      .getAllByTestId('permissionIllustration', {includeHiddenElements: true})
+      .at(-1);
+
+    await reportLayout(illustration, {width: 328, height});
+
+    expect(illustration.children).toHaveLength(expectedChildCount);
   });
 
   test('opens its system setting with Grant', async () => {

@@ -29,8 +29,10 @@ function StepActions({permission, isGranted, onGrant, onNext}) {
       <AppText variant="caption" color="textMuted" className="px-2 pb-1 text-center">
         {t(`permissions.${permission.name}.consequence`)}
       </AppText>
-      <Button label={t('common.grant')} onPress={onGrant} />
-      <Button variant="secondary" label={t('common.skip')} onPress={onNext} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button variant="secondary" label={t('common.skip')} className="grow" onPress={onNext} />
+        <Button label={t('common.grant')} className="grow-[3]" onPress={onGrant} />
+      </View>
     </>
   );
 }
@@ -72,9 +74,7 @@ export function PermissionStepScreen({navigation, route}) {
     <Screen>
       <StepHeader stepIndex={stepIndex} />
       <FooterLayout footer={footer}>
-        {!(wasDeclined && permission.canBeRestricted) && (
-          <PermissionIllustration permissionName={permission.name} />
-        )}
+        <PermissionIllustration permissionName={permission.name} />
         <View className="gap-2 px-1 py-1">
           <Badge label={stepLabel} className="self-start" />
           <AppText role="heading" variant="title">

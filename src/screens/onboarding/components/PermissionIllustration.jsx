@@ -1,4 +1,4 @@
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {Circle, Path, Rect} from 'react-native-svg';
 import {AppText} from '../../../components/AppText';
 import {PhoneFrame} from '../../../components/graphics/PhoneFrame';
@@ -6,13 +6,12 @@ import {PhonePreview} from '../../../components/graphics/PhonePreview';
 import {SunDisc} from '../../../components/graphics/SunDisc';
 import {HeroCard} from '../../../components/HeroCard';
 import {DEFAULT_SETTINGS} from '../../../constants/settings';
-import {ILLUSTRATION_COLORS} from '../../../constants/theme';
+import {ILLUSTRATION_COLORS, THEMES} from '../../../constants/theme';
 import {useTranslator} from '../../../context/TranslatorContext';
-import {clamp} from '../../../utils/clamp';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 
-// The height that the header, the text and the buttons of a step need.
-const RESERVED_HEIGHT = 550;
-const PHONE_HEIGHT = {min: 100, max: 310};
+const MIN_CARD_HEIGHT = 120;
+const PHONE_HEIGHT_RATIO = 0.82;
 const ILLUSTRATED_COVERAGE_PCT = 42;
 
 function OverlayIllustration({height}) {
@@ -49,10 +48,13 @@ function UsageAccessIllustration({height}) {
   );
 }
 
-function NotificationIllustration() {
+function NotificationCard() {
   const {t, formatPercent, formatMinutes} = useTranslator();
   return (
-    <View className="w-full max-w-72 flex-row gap-3 rounded-card bg-surfaceMuted p-4">
+    <View
+      className="w-64 flex-row gap-3 rounded-card border border-controlBorder bg-control p-3.5"
+      style={THEMES.dark.floatingShadow}
+    >
       <SunDisc size={36} coverage={ILLUSTRATED_COVERAGE_PCT / 100} />
       <View className="flex-1 gap-0.5">
         <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1}>
@@ -69,21 +71,44 @@ function NotificationIllustration() {
   );
 }
 
+function NotificationIllustration({height}) {
+  return (
+    <View className="w-full items-center">
+      <PhoneFrame height={height} />
+      <View className="absolute inset-0 items-center">
+        <View className="grow" />
+        <NotificationCard />
+        <View className="grow-[4]" />
+      </View>
+    </View>
+  );
+}
+
 const ILLUSTRATIONS = {
   overlay: OverlayIllustration,
   usageAccess: UsageAccessIllustration,
   notifications: NotificationIllustration,
 };
 
+/** Fills the height that the step's text leaves free, and is omitted where that is too little. */
 export function PermissionIllustration({permissionName}) {
-  const {height: windowHeight} = useWindowDimensions();
-  const height = clamp(windowHeight - RESERVED_HEIGHT, PHONE_HEIGHT.min, PHONE_HEIGHT.max);
+  const [{width, height}, onLayout] = useLayoutSize();
   const Illustration = ILLUSTRATIONS[permissionName];
   return (
-    <HeroCard className="p-3.5">
-      <View aria-hidden className="items-center justify-center" style={{height}}>
-        <Illustration height={height} />
-      </View>
-    </HeroCard>
+    <View
+      aria-hidden
+      testID="permissionIllustration"
+      className="max-h-[560px] grow"
+      onLayout={onLayout}
+    >
+      {height >= MIN_CARD_HEIGHT && (
+        // Absolute, so that the card does not add to the height that it is sized from.
+        <View className="absolute inset-0">
+          <HeroCard isFilling className="items-center justify-center">
+            <Illustration height={Math.min(width, height) * PHONE_HEIGHT_RATIO} />
+          </HeroCard>
+        </View>
+      )}
+    </View>
   );
 }
