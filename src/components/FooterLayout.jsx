@@ -1,5 +1,7 @@
 import {useState} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
+import {useIsShortLandscape} from '../hooks/useIsShortLandscape';
 import {useScrollPadding} from '../hooks/useScrollPadding';
 import {ScrollContent} from './ScrollContent';
 
@@ -31,9 +33,29 @@ function PinnedFooterLayout({footer, children}) {
   );
 }
 
-/** Scrolling content above pinned actions. In a short window the actions scroll with the content. */
+function ColumnLayout({footer, children}) {
+  return (
+    <View className="flex-1 flex-row">
+      <ScrollContent>{children}</ScrollContent>
+      <View className="w-[264px]">
+        <ScrollContent>
+          <View className="grow justify-center gap-2">{footer}</View>
+        </ScrollContent>
+      </View>
+    </View>
+  );
+}
+
+/**
+ * Keeps the `footer` actions in view below or beside the scrolling `children`. With room for
+ * neither, they scroll with them.
+ */
 export function FooterLayout({footer, children}) {
   const {height, fontScale} = useWindowDimensions();
+  const isShortLandscape = useIsShortLandscape();
+  const isLargeText = useIsLargeText();
+  if (isShortLandscape && !isLargeText)
+    return <ColumnLayout footer={footer}>{children}</ColumnLayout>;
   if (height / fontScale >= MIN_HEIGHT_FOR_PINNED_FOOTER) {
     return <PinnedFooterLayout footer={footer}>{children}</PinnedFooterLayout>;
   }

@@ -86,6 +86,12 @@ test('the app list ends above the keyboard', async () => {
   expect(container).toHaveStyle({flexGrow: 1, paddingBottom: 300});
 });
 
+test.each(SCREEN_ROUTES)('$name renders in landscape', async route => {
+  await openRoute(route, {window: LANDSCAPE_WINDOW});
+
+  expect(getHeading(route.title)).toBeVisible();
+});
+
 test.each(SCREEN_ROUTES)('$name renders in landscape at twice the font size', async route => {
   await openRoute(route, {window: {...LANDSCAPE_WINDOW, fontScale: 2}});
 
@@ -100,7 +106,6 @@ test("at a 200% font scale, today's tiles are stacked", async () => {
 
 test.each([
   ['are pinned in portrait', {}, false],
-  ['scroll in landscape', LANDSCAPE_WINDOW, true],
   ['scroll at a 200% font scale', {fontScale: 2}, true],
 ])("a screen's actions %s", async (_, window, isScrolling) => {
   await renderApp({window});
@@ -108,6 +113,16 @@ test.each([
   await pressButton('Get Pro');
 
   expect(isInScrollView(screen.getByText('Restore purchase'))).toBe(isScrolling);
+});
+
+test("in landscape, a screen's actions do not scroll with its content", async () => {
+  const findScrollView = text =>
+    listAncestors(screen.getByText(text)).find(({type}) => type === 'RCTScrollView');
+  await renderApp({window: LANDSCAPE_WINDOW});
+
+  await pressButton('Get Pro');
+
+  expect(findScrollView('Restore purchase') === findScrollView('Custom pace')).toBe(false);
 });
 
 test.each([

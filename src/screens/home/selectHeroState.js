@@ -15,8 +15,8 @@ function getDetailName(status, {coverage, graceRemainingSec, deviceState}) {
   return coverage === 0 ? 'graceEmpty' : 'grace';
 }
 
-/** Selects only what the hero shows, so a tick that changes none of it renders nothing. */
-export function selectHeroState(snapshot) {
+/** Selects only what the readout shows, so a tick that changes none of it renders nothing. */
+export function selectReadoutState(snapshot) {
   const {settings, pace} = snapshot.config;
   const status = selectDisplayedStatus(snapshot);
   return {
@@ -26,6 +26,13 @@ export function selectHeroState(snapshot) {
     countdownSec: status === 'paused' ? snapshot.pauseRemainingSec : snapshot.graceRemainingSec,
     durationMin: snapshot.coverage === 1 ? pace.clearMin : snapshot.totalityMin,
     bedtimeEnd: status === 'active' && snapshot.isBedtimeBoostActive ? settings.bedEnd : null,
+  };
+}
+
+export function selectSunState(snapshot) {
+  return {
+    status: selectDisplayedStatus(snapshot),
+    coveragePct: getCoveragePct(snapshot.coverage),
     coverageBeforeBreak:
       snapshot.graceRemainingSec > 0 ? snapshot.lastBreak?.coverageBefore : undefined,
   };

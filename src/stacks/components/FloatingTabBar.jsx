@@ -8,6 +8,7 @@ import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
 import {GUTTER} from '../../constants/theme';
 import {useTheme} from '../../context/ThemeContext';
+import {useIsShortLandscape} from '../../hooks/useIsShortLandscape';
 
 const ICON_BY_ROUTE_NAME = {Home: 'home', Log: 'log', Apps: 'apps', Settings: 'settings'};
 const BOTTOM_MARGIN = 12;
@@ -15,20 +16,24 @@ const BOTTOM_MARGIN = 12;
 function Tab({routeName, isSelected, onPress}) {
   const {t} = useTranslation();
   const color = isSelected ? 'primary' : 'textMuted';
+  const isShortLandscape = useIsShortLandscape();
+  const layoutClasses = isShortLandscape
+    ? 'min-h-12 flex-row gap-2'
+    : 'min-h-[52px] flex-col gap-1';
   return (
     <Touchable
       role="tab"
       aria-selected={isSelected}
       onPress={onPress}
-      className={`min-h-[52px] shrink grow items-center justify-center gap-1 rounded-[26px] px-2 py-1 ${isSelected ? 'bg-primarySurface' : 'bg-transparent'}`}
+      className={`shrink grow items-center justify-center rounded-[26px] px-2 py-1 ${layoutClasses} ${isSelected ? 'bg-primarySurface' : 'bg-transparent'}`}
     >
-      <Icon name={ICON_BY_ROUTE_NAME[routeName]} color={color} size={18} />
+      <Icon name={ICON_BY_ROUTE_NAME[routeName]} color={color} size={20} />
       <AppText
         variant="badge"
         color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
-        className="min-w-14 text-center"
+        className={isShortLandscape ? 'shrink' : 'min-w-14 text-center'}
       >
         {t(`tabs.${routeName}`)}
       </AppText>
@@ -58,7 +63,7 @@ export function FloatingTabBar({state, navigation, insets}) {
       />
       <View
         role="tablist"
-        className="w-full max-w-[480px] flex-row self-center rounded-[32px] border border-border bg-surface p-1.5"
+        className="w-full max-w-[480px] flex-row self-center rounded-[32px] border border-controlBorder/60 bg-control p-1.5"
         style={floatingShadow}
       >
         {state.routes.map((route, index) => (

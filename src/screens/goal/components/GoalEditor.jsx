@@ -6,10 +6,12 @@ import {Slider} from '../../../components/Slider';
 import {useEngine} from '../../../context/ServicesContext';
 import {useTranslator} from '../../../context/TranslatorContext';
 import {getGoalProgress} from '../../../engine/goal';
+import {useIsShortLandscape} from '../../../hooks/useIsShortLandscape';
 
-const RING_SIZE = 228;
+const RING_SIZE = 244;
 // The text has to fit inside the ring.
 const MAX_FONT_SCALE = 1.1;
+const MAX_DISPLAY_TEXT_LENGTH = 7;
 
 export function GoalEditor(sliderProps) {
   const {t, formatDuration, formatMinutes} = useTranslator();
@@ -18,13 +20,20 @@ export function GoalEditor(sliderProps) {
     goal: getGoalProgress({screenSec, goalMin}),
     usedText: formatDuration(screenSec),
   }));
+  const isShortLandscape = useIsShortLandscape();
   const goalText = formatMinutes(goalMin);
 
   return (
-    <Card className="px-4 pb-4 pt-6">
+    <Card className={`gap-5 p-4 ${isShortLandscape ? 'flex-row items-center' : 'flex-col pt-6'}`}>
       <GoalRing size={RING_SIZE} progress={goal.progress} overflowProgress={goal.overflowProgress}>
         <View accessible className="max-w-44 items-center">
-          <AppText variant="display" isCounter numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant={goalText.length > MAX_DISPLAY_TEXT_LENGTH ? 'headline' : 'display'}
+            maxFontSizeMultiplier={1}
+            isCounter
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {goalText}
           </AppText>
           <AppText
@@ -42,15 +51,15 @@ export function GoalEditor(sliderProps) {
           )}
         </View>
       </GoalRing>
-      <View className="mt-5">
+      <View className={isShortLandscape ? 'flex-1' : ''}>
         <Slider label={t('goal.title')} valueText={goalText} {...sliderProps} />
-      </View>
-      <View aria-hidden className="flex-row justify-between px-14">
-        {[range.min, range.max].map(boundMin => (
-          <AppText key={boundMin} variant="caption" color="textMuted">
-            {formatMinutes(boundMin)}
-          </AppText>
-        ))}
+        <View aria-hidden className="flex-row justify-between px-14">
+          {[range.min, range.max].map(boundMin => (
+            <AppText key={boundMin} variant="caption" color="textMuted">
+              {formatMinutes(boundMin)}
+            </AppText>
+          ))}
+        </View>
       </View>
     </Card>
   );

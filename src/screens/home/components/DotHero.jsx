@@ -10,8 +10,9 @@ import {ANIMATION_DURATION_MS} from '../../../constants/theme';
 import {useEngine, useServices, useSettings} from '../../../context/ServicesContext';
 import {useTranslator} from '../../../context/TranslatorContext';
 import {useEasedValue} from '../../../hooks/useEasedValue';
+import {useIsShortLandscape} from '../../../hooks/useIsShortLandscape';
 import {clamp} from '../../../utils/clamp';
-import {selectDisplayedStatus, selectHeroState} from '../selectHeroState';
+import {selectDisplayedStatus, selectReadoutState, selectSunState} from '../selectHeroState';
 import {HeroActions} from './HeroActions';
 
 const SUN_HEIGHT_RATIO = 0.29;
@@ -43,16 +44,28 @@ function StatusSwitch({status}) {
   );
 }
 
-/** The part of the hero that ticks change. */
+function HeroSun() {
+  const {t, formatPercent} = useTranslator();
+  const {height} = useWindowDimensions();
+  const {status, coveragePct, coverageBeforeBreak} = useEngine(selectSunState);
+  const coverage = useEasedValue(coveragePct / 100, {
+    durationMs: ANIMATION_DURATION_MS.dot,
+    initialValue: coverageBeforeBreak,
+  });
+  return (
+    <SunPhotograph
+      size={clamp(height * SUN_HEIGHT_RATIO, SUN_SIZE.min, SUN_SIZE.max)}
+      coverage={coverage}
+      dotOpacity={status === 'active' ? 1 : HELD_DOT_OPACITY}
+      label={t('home.preview', {percent: formatPercent(coveragePct)})}
+    />
+  );
+}
+
 function DotReadout() {
   const {t, formatCountdown, formatMinutes, formatPercent, formatTimeOfDay} = useTranslator();
-  const {height} = useWindowDimensions();
   const {anchor, pace} = useSettings();
-  const hero = useEngine(selectHeroState);
-  const coverage = useEasedValue(hero.coveragePct / 100, {
-    durationMs: ANIMATION_DURATION_MS.dot,
-    initialValue: hero.coverageBeforeBreak,
-  });
+  const hero = useEngine(selectReadoutState);
 
   const isPaused = hero.status === 'paused';
   const percent = formatPercent(hero.coveragePct);
@@ -66,44 +79,53 @@ function DotReadout() {
   });
 
   return (
-    <>
-      <View className="-mb-3 -mt-6 pointer-events-none">
-        <SunPhotograph
-          size={clamp(height * SUN_HEIGHT_RATIO, SUN_SIZE.min, SUN_SIZE.max)}
-          coverage={coverage}
-          dotOpacity={hero.status === 'active' ? 1 : HELD_DOT_OPACITY}
-          label={t('home.preview', {percent})}
-        />
-      </View>
-      <View className="items-center gap-0.5">
-        <View className="flex-row flex-wrap items-baseline justify-center gap-x-2">
-          <AppText variant="display" isCounter>
-            {isPaused ? time : percent}
-          </AppText>
-          <AppText color="textMuted">
-            {t(isPaused ? 'home.pauseLabel' : 'home.coverageLabel')}
-          </AppText>
-        </View>
-        <AppText color="textMuted" isCounter className="text-center">
-          {detail}
+    <View className="items-center gap-0.5">
+      <View className="flex-row flex-wrap items-baseline justify-center gap-x-2">
+        <AppText variant="display" isCounter>
+          {isPaused ? time : percent}
         </AppText>
-        {hero.bedtimeEnd !== null && (
-          <Badge
-            icon="bedtime"
-            label={t('home.bedtime', {time: formatTimeOfDay(hero.bedtimeEnd)})}
-            className="mt-1.5"
-          />
-        )}
+        <AppText color="textMuted" className="shrink text-center">
+          {t(isPaused ? 'home.pauseLabel' : 'home.coverageLabel')}
+        </AppText>
       </View>
-    </>
+      <AppText color="textMuted" isCounter className="text-center">
+        {detail}
+      </AppText>
+      {hero.bedtimeEnd !== null && (
+        <Badge
+          icon="bedtime"
+          label={t('home.bedtime', {time: formatTimeOfDay(hero.bedtimeEnd)})}
+          className="mt-1.5"
+        />
+      )}
+    </View>
   );
 }
 
 export function DotHero() {
   const status = useEngine(selectDisplayedStatus);
+  const isShortLandscape = useIsShortLandscape();
+  if (isShortLandscape) {
+    return (
+      <HeroCard className="flex-row items-center gap-4 px-4 pb-3 pt-1">
+        <View className="w-60">
+          <HeroSun />
+          <SunCredit />
+        </View>
+        <View className="flex-1 gap-2">
+          <StatusSwitch status={status} />
+          <DotReadout />
+          <HeroActions status={status} />
+        </View>
+      </HeroCard>
+    );
+  }
   return (
     <HeroCard className="gap-3 px-4 pb-3 pt-2">
       <StatusSwitch status={status} />
+      <View className="pointer-events-none -mb-3 -mt-6">
+        <HeroSun />
+      </View>
       <DotReadout />
       <HeroActions status={status} />
       <SunCredit />

@@ -16,7 +16,7 @@ export function PreviewLayout({preview, children}) {
   return (
     <View className={`flex-1 ${hasColumns ? 'flex-row' : 'flex-col'}`}>
       {isPinned && (
-        <View className={`pb-2 pt-1 ${hasColumns ? 'w-[280px] pl-2' : 'px-4'}`}>{preview}</View>
+        <View className={`pb-2 pt-1 ${hasColumns ? 'w-[288px] pl-4' : 'px-4'}`}>{preview}</View>
       )}
       <ScrollContent>
         {!isPinned && preview}
