@@ -23,7 +23,7 @@ const COLOR_CLASSES = {
 };
 
 // Text that is already large would break mid-word at a 200% font scale.
-const MAX_FONT_SCALES = {display: 1.3, headline: 1.3, title: 1.4, header: 1.6};
+const MAX_FONT_SCALES = {display: 1.3, headline: 1.3, title: 1.25, header: 1.6};
 
 /** `isCounter` selects tabular figures, so that the text does not shift as its digits change. */
 export function AppText({variant = 'body', color = 'text', isCounter, className = '', ...props}) {

@@ -11,6 +11,7 @@ import {Screen} from '../../components/Screen';
 import {SunCredit} from '../../components/SunCredit';
 import {ANIMATION_DURATION_MS} from '../../constants/theme';
 import {useEasedValue} from '../../hooks/useEasedValue';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {clamp} from '../../utils/clamp';
 import {PurchaseActions} from './components/PurchaseActions';
 import {useProOffer} from './useProOffer';
@@ -30,6 +31,7 @@ const SUN_SIZE = {min: 110, max: 220};
 export function ProScreen({navigation}) {
   const {t} = useTranslation();
   const {height} = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const offer = useProOffer();
   const coverage = useEasedValue(offer.isPro ? 0 : 1, {durationMs: ANIMATION_DURATION_MS.dot});
   const footer = (
@@ -42,11 +44,12 @@ export function ProScreen({navigation}) {
   return (
     <Screen isNight>
       <View className="flex-1">
-        <View className="absolute left-4 top-2 z-10">
+        {/* Large text starts at the card's edge and would scroll beneath a floating button. */}
+        <View className={isLargeText ? 'px-4 py-2' : 'absolute left-4 top-2 z-10'}>
           <IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
         </View>
         <FooterLayout footer={footer}>
-          <View className="items-center pb-1">
+          <View className="grow items-center justify-center pb-1">
             <View aria-hidden>
               <SunPhotograph
                 size={clamp(height * SUN_HEIGHT_RATIO, SUN_SIZE.min, SUN_SIZE.max)}

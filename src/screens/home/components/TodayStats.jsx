@@ -17,9 +17,9 @@ function StatTile({icon, value, label, note}) {
       aria-label={[label, value, note].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Log')}
     >
-      <View className="mb-1 mr-1.5 h-4 flex-row items-center justify-between">
+      <View className="mb-1 mr-1.5 min-h-4 flex-row items-center justify-between">
         <Icon name={icon} color="primary" size={15} />
-        <AppText variant="footnote" color="textMuted" isCounter maxFontSizeMultiplier={1.1}>
+        <AppText variant="footnote" color="textMuted" isCounter>
           {note}
         </AppText>
       </View>

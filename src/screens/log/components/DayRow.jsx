@@ -7,12 +7,14 @@ import {Icon} from '../../../components/Icon';
 import {RowGroupSlice} from '../../../components/RowGroup';
 import {useTranslator} from '../../../context/TranslatorContext';
 import {getGoalStatus} from '../../../engine/goal';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {formatDayStat} from '../../../localization/formatDayStat';
 
 function DayValue({icon, text}) {
+  const iconSize = useIsLargeText() ? 18 : 11;
   return (
     <View className="flex-row items-center gap-1">
-      <Icon name={icon} color="textMuted" size={11} />
+      <Icon name={icon} color="textMuted" size={iconSize} />
       <AppText variant="caption" color="textMuted">
         {text}
       </AppText>
@@ -22,6 +24,7 @@ function DayValue({icon, text}) {
 
 export const DayRow = memo(function DayRowContent({dayStat, todayDate, isFirst, isLast}) {
   const translator = useTranslator();
+  const isLargeText = useIsLargeText();
   const {t, formatDate, formatDuration} = translator;
   const {unlocks, longestBreak, darkestPercent, darkestTime} = formatDayStat(dayStat, translator);
   const title = dayStat.date === todayDate ? t('common.today') : formatDate(dayStat.date, 'day');
@@ -53,7 +56,7 @@ export const DayRow = memo(function DayRowContent({dayStat, todayDate, isFirst, 
         <SunDisc size={38} coverage={dayStat.darkestCoverage} />
         <View className="flex-1 gap-1">
           <View className="flex-row flex-wrap items-center gap-x-2">
-            <AppText variant="label" className="grow">
+            <AppText variant="label" className={isLargeText ? 'basis-full' : 'grow'}>
               {title}
             </AppText>
             <Badge label={goalLabel} color={goalStatus === 'met' ? 'success' : 'textMuted'} />
