@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../support/renderApp';
 import {TODAY_DATE} from '../support/uiFixtures';
-import {openSetting, pressControl} from '../support/userActions';
+import {openSetting, pressButton, pressControl} from '../support/userActions';
 
 const toggleGoal = () => pressControl('switch', 'Set a daily goal');
 
@@ -24,6 +24,14 @@ test('switching the goal on stores 3 h', async () => {
   await toggleGoal();
 
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: '3h'});
+  expect(storage.getSettings().goalMin).toBe(180);
+});
+
+test('the empty state offers to set a goal', async () => {
+  const {storage} = await openGoal();
+
+  await pressButton('Set a goal');
+
   expect(storage.getSettings().goalMin).toBe(180);
 });
 

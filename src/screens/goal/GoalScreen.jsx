@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {RowGroup} from '../../components/RowGroup';
@@ -39,7 +40,13 @@ export function GoalScreen() {
         </RowGroup>
         {goalMin === null ? (
           <Card>
-            <EmptyState icon="goal" title={t('goal.offTitle')} body={t('goal.offBody')} />
+            <EmptyState icon="goal" title={t('goal.offTitle')} body={t('goal.offBody')}>
+              <Button
+                label={t('home.setGoal')}
+                className="min-w-40"
+                onPress={() => setGoalEnabled(true)}
+              />
+            </EmptyState>
           </Card>
         ) : (
           <GoalEditor {...bindSetting('goalMin')} />

@@ -5,7 +5,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ConfirmationSheet} from '../../components/ConfirmationSheet';
 import {FooterLayout} from '../../components/FooterLayout';
-import {SunDisc} from '../../components/graphics/SunDisc';
+import {GlowingSun} from '../../components/graphics/GlowingSun';
 import {ScreenFrame} from '../../components/ScreenFrame';
 
 /** `failure` is one of the launcher's. `onReset` is given only when storage cannot be opened. */
@@ -26,8 +26,8 @@ export function LaunchErrorScreen({failure, onRetry, onReset}) {
       <StatusBar barStyle="light-content" />
       <FooterLayout footer={footer}>
         <View className="grow items-center justify-center gap-3 px-3 py-6">
-          <SunDisc size={112} coverage={1} />
-          <AppText role="heading" variant="title" className="mt-5 text-center">
+          <GlowingSun size={168} coverage={1} />
+          <AppText role="heading" variant="title" className="text-center">
             {t(`launch.${failure}.title`)}
           </AppText>
           <AppText variant="lead" color="textMuted" className="text-center">

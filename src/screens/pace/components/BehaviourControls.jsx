@@ -41,6 +41,7 @@ function BedtimeRow({name}) {
   return (
     <>
       <LinkRow
+        icon="clock"
         title={t(`pace.${name}`)}
         value={formatTimeOfDay(timeOfDay)}
         onPress={() => setIsEditing(true)}
