@@ -11,6 +11,11 @@ const DURATIONS_MS = {
   '+1 h': HOUR_MS,
   '+8 h': 8 * HOUR_MS,
 };
+const PERMISSION_LABELS = {
+  overlay: 'Overlay',
+  usageAccess: 'Usage access',
+  notifications: 'Notifications',
+};
 const STORE_OUTCOMES = ['success', 'unavailable', 'error', 'hang'];
 const BUY_OUTCOMES = [...STORE_OUTCOMES, 'cancelled', 'pending'];
 // The same breakpoint as in `preview.css`.
@@ -128,6 +133,7 @@ export function ControlPanel({session}) {
   return (
     <details className="panel" open={isInitiallyOpen} onChange={forceRender}>
       <summary>Preview controls</summary>
+      <p>To see the dot, open another app and advance the clock.</p>
       <PhoneControls session={session} />
       <ClockControls session={session} />
       <fieldset>
@@ -135,7 +141,7 @@ export function ControlPanel({session}) {
         {Object.entries(device.system.permissions).map(([name, isGranted]) => (
           <Checkbox
             key={name}
-            label={name}
+            label={PERMISSION_LABELS[name]}
             isChecked={isGranted}
             onChange={value => device.setPermission(name, value)}
           />

@@ -1,6 +1,7 @@
 function Notification({device}) {
   const view = device.getNotificationView();
-  if (view === null || !device.system.permissions.notifications) return <p>No notification</p>;
+  if (view === null || !device.system.permissions.notifications)
+    return <p className="surface">No notification</p>;
   return (
     <section className="surface" aria-label="Notification">
       <strong>{view.title}</strong>
@@ -65,8 +66,11 @@ function Widget({device}) {
 export function SystemSurfaces({device}) {
   return (
     <div className="surfaces" data-testid="systemSurfaces">
+      <h2>Notification</h2>
       <Notification device={device} />
+      <h2>Quick Settings tile</h2>
       <Tile device={device} />
+      <h2>Widget</h2>
       <Widget device={device} />
     </div>
   );

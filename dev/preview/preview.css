@@ -144,6 +144,9 @@ body,
   gap: 8px;
   padding: 16px 0;
 }
+.surfaces h2 {
+  font-family: RedditSans-SemiBold;
+}
 .panel .surface {
   display: flex;
   flex-direction: column;
@@ -160,6 +163,25 @@ body,
 .surface strong {
   font: 16px RedditSans-SemiBold;
 }
+.panel > p,
+section.surface > span,
+.widget-text span {
+  color: light-dark(#5b6472, #9aa6bc);
+}
+.panel .tile {
+  flex-direction: row;
+  align-items: center;
+  justify-self: start;
+  gap: 10px;
+  min-width: 50%;
+}
+.tile::before {
+  content: '';
+  width: 18px;
+  height: 18px;
+  border: 5px solid;
+  border-radius: 50%;
+}
 .panel .tile[aria-pressed='true'] {
   background: #fba21e;
   color: #1a1203;
@@ -171,6 +193,9 @@ body,
 }
 .widget-text {
   display: grid;
+}
+.widget-text strong {
+  font: 24px RedditSans-Bold;
 }
 .goal-ring {
   width: 84px;
@@ -208,5 +233,9 @@ body,
     width: 380px;
     padding: 12px 16px 0;
     border-radius: 20px;
+  }
+  /* A fixed height keeps the controls in place while the notification changes. */
+  .panel[open] {
+    height: min(868px, 100% - 16px);
   }
 }
