@@ -40,7 +40,14 @@ export function Button({
   const {pillClasses, color} = getAppearance(variant, isDisabled);
   const sizeClasses = isCompact ? 'my-1 min-h-10 px-4' : 'min-h-[52px] px-5';
   return (
-    <Touchable disabled={isDisabled} aria-busy={isBusy} className={className} {...props}>
+    <Touchable
+      // Without a label, Android keeps describing the view as "busy" after `aria-busy` clears.
+      aria-label={detail ? `${label} · ${detail}` : label}
+      disabled={isDisabled}
+      aria-busy={isBusy}
+      className={className}
+      {...props}
+    >
       <View
         className={`flex-row items-center justify-center gap-2 rounded-[26px] py-2 ${sizeClasses} ${pillClasses}`}
       >

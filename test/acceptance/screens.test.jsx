@@ -32,7 +32,7 @@ test('check 6: on the free tier, a fourth chosen app is refused and the Pro prom
 
   expect(screen.getByRole('checkbox', {name: 'Browser'})).not.toBeChecked();
   expect(screen.getByText('3/3')).toBeVisible();
-  expect(screen.getByText(/Untick one to make room for Browser, or get Pro/)).toBeVisible();
+  expect(screen.getByText(/To add Browser, make room in your list, or get Pro/)).toBeVisible();
   expect(storage.listAppRules()).toHaveLength(3);
 });
 

@@ -1,8 +1,15 @@
 import {screen} from '@testing-library/react-native';
+import {AppState} from 'react-native';
 import {SAMPLE_APPS} from '../../dev/fakes/sampleApps';
 import {renderApp} from '../support/renderApp';
 import {createRules} from '../support/uiFixtures';
-import {openTab, pressButton, pressControl, typeSearchQuery} from '../support/userActions';
+import {
+  openTab,
+  pressButton,
+  pressControl,
+  runAction,
+  typeSearchQuery,
+} from '../support/userActions';
 
 const listRowLabels = () =>
   screen.queryAllByRole('checkbox').map(row => row.props.accessibilityLabel);
@@ -123,7 +130,7 @@ describe.each([
 
     await pressControl('checkbox', label);
 
-    expect(screen.getByText(`make room for ${label}, or get Pro`, {exact: false})).toBeVisible();
+    expect(screen.getByText(`To add ${label}, make room`, {exact: false})).toBeVisible();
   });
 });
 
@@ -150,4 +157,15 @@ describe('with 1,000 apps', () => {
 
     expect(listRowLabels()).toEqual(['App 1999']);
   });
+});
+
+test('an app installed while Sunspot was in the background appears on return', async () => {
+  const addAppStateListener = jest.spyOn(AppState, 'addEventListener');
+  const {device} = await openApps();
+  device.system.apps = [{packageId: 'com.example.podcasts', label: 'Podcasts'}];
+  const [, notifyAppState] = addAppStateListener.mock.lastCall;
+
+  await runAction(() => notifyAppState('active'));
+
+  expect(screen.getByRole('checkbox', {name: 'Podcasts'})).toBeVisible();
 });

@@ -92,7 +92,7 @@ describe('after a fourth app is refused', () => {
 
     await closePrompt();
 
-    expect(screen.queryByText(/Untick one to make room/)).toBeNull();
+    expect(screen.queryByText(/make room in your list/)).toBeNull();
     expect(screen.getByRole('tab', {name: 'Apps'})).toBeSelected();
   });
 });

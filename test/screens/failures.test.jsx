@@ -7,12 +7,11 @@ import {Root} from '../../src/Root';
 import {createLauncher} from '../../src/services/createLauncher';
 import {DATABASE_TOO_NEW} from '../../src/storage/migrateDatabase';
 import {createFakeStorage} from '../support/createFakeStorage';
+import {getHeading} from '../support/queries';
 import {renderApp, renderInWindow} from '../support/renderApp';
 import {VIDEO} from '../support/sessions';
 import {silenceConsole} from '../support/silenceConsole';
 import {advanceTime, openTab, pressButton, pressButtons, runAction} from '../support/userActions';
-
-const getHeading = name => screen.getByRole('heading', {name});
 
 function throwError() {
   throw new Error('Injected failure');

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {DeviceEventEmitter, StyleSheet} from 'react-native';
+import {getHeading} from '../support/queries';
 import {renderApp} from '../support/renderApp';
 import {openRoute, SCREEN_ROUTES} from '../support/screenRoutes';
 import {
@@ -14,8 +15,6 @@ import {
 // Larger than any padding of the design, and distinct, so that each edge is identified by its value.
 const INSETS = {top: 101, right: 102, bottom: 103, left: 104};
 const LANDSCAPE_WINDOW = {width: 800, height: 360};
-
-const getHeading = name => screen.getByRole('heading', {name});
 
 function listAncestors(element) {
   return element === null ? [] : [element, ...listAncestors(element.parent)];

@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {getButton, getHeading} from '../support/queries';
 import {renderApp} from '../support/renderApp';
 import {createPermissionsWithout} from '../support/uiFixtures';
 import {
@@ -9,9 +10,6 @@ import {
   reportLayout,
   runAction,
 } from '../support/userActions';
-
-const getButton = name => screen.getByRole('button', {name});
-const getHeading = name => screen.getByRole('heading', {name});
 
 /** Opens the first permission step of a fresh install, then presses `buttonNames`. */
 async function startOnboarding({missing = [], buttonNames = [], system} = {}) {
@@ -162,6 +160,18 @@ describe('the guided start', () => {
     await pressButton('Start');
 
     expect(storage.listAppRules()).toMatchObject([{label: 'Maps', kind: 'exempt'}]);
+  });
+
+  test('Start waits for the app list, so that no navigation app is missed', async () => {
+    await openGuidedStart({appListOutcome: 'hang'});
+
+    expect(getButton('Start')).toBeDisabled();
+  });
+
+  test('Start is available when the app list fails to load', async () => {
+    await openGuidedStart({appListOutcome: 'error'});
+
+    expect(getButton('Start')).toBeEnabled();
   });
 
   test('ticks only three of four navigation apps on the free tier', async () => {

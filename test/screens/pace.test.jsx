@@ -22,7 +22,7 @@ test.each([
   ['Balanced', 'balanced', '31 min', '30 min'],
   ['Strict', 'strict', '16 min', '45 min'],
 ])('%s is saved and previewed', async (name, pace, totalityText, clearText) => {
-  const {storage} = await openPace();
+  const {storage} = await openPace({isPro: true, settings: {pace: 'custom', customGrowMin: 240}});
 
   await pressControl('radio', name);
 

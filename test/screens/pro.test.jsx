@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createFakeBilling, createFakePurchase} from '../../dev/fakes/createFakeBilling';
 import {SECOND_MS} from '../../src/constants/time';
+import {getButton} from '../support/queries';
 import {renderApp} from '../support/renderApp';
 import {takeBreak} from '../support/sessions';
 import {createRules} from '../support/uiFixtures';
@@ -16,8 +17,6 @@ import {
 const BUY = 'Buy for €4.99';
 const RESTORE = 'Restore purchase';
 const UNAVAILABLE = 'Store unavailable, try later';
-
-const getButton = name => screen.getByRole('button', {name});
 
 async function openPro(billingState) {
   const app = await renderApp({billing: createFakeBilling(billingState)});
@@ -191,4 +190,10 @@ describe('when the store confirms that Pro is no longer owned', () => {
     expect(screen.getByText('4 exempt')).toBeVisible();
     expect(getButton('Pause 5 min · 10 left')).toBeVisible();
   });
+});
+
+test('the Buy button has its own accessibility label once it is no longer busy', async () => {
+  await openPro();
+
+  expect(screen.getByLabelText('Buy for €4.99')).toBeEnabled();
 });

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import colors from '../../src/constants/colors.json';
 import {RESOURCES} from '../../src/localization/resources';
+import {getHeading} from '../support/queries';
 import {getTextColor} from '../support/renderedColors';
 import {renderApp} from '../support/renderApp';
 import {createPastDays, createPermissionsWithout} from '../support/uiFixtures';
@@ -12,8 +13,6 @@ import {
   pressControl,
   runAction,
 } from '../support/userActions';
-
-const getHeading = name => screen.getByRole('heading', {name});
 
 test('the rows show the current values', async () => {
   await renderApp({settings: {pace: 'strict', goalMin: 90}});

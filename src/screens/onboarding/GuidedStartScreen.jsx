@@ -24,12 +24,13 @@ export function GuidedStartScreen() {
   const settings = useSettings();
   const permissions = usePermissions();
   const ruleLimit = getRuleLimit(useIsPro());
-  const {apps} = useLaunchableApps();
+  const {apps, hasFailed} = useLaunchableApps();
   const [pace, setPace] = useState(settings.pace);
   const [editedApps, setEditedApps] = useState(null);
 
   const navigationApps = apps?.filter(app => app.isNavigation) ?? [];
   const selectedApps = editedApps ?? navigationApps.slice(0, ruleLimit);
+  const isLoadingApps = permissions.usageAccess && apps === null && !hasFailed;
   const hasNavigationApps = navigationApps.length > 0;
 
   function startDot(changes) {
@@ -48,6 +49,7 @@ export function GuidedStartScreen() {
       <Button
         label={t('onboarding.start')}
         disabled={!permissions.overlay}
+        isBusy={isLoadingApps}
         onPress={startWithChoices}
       />
       <Button
