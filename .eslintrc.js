@@ -22,7 +22,13 @@ module.exports = {
     ),
     restrictImports(
       ['src/engine/**'],
-      [...DEVELOPMENT_MODULES, ...UI_MODULES, ...REACT_MODULES, ...DEVICE_MODULES, '**/services/**'],
+      [
+        ...DEVELOPMENT_MODULES,
+        ...UI_MODULES,
+        ...REACT_MODULES,
+        ...DEVICE_MODULES,
+        '**/services/**',
+      ],
     ),
     {
       files: ['src/engine/**', 'src/views/**'],

@@ -2,7 +2,7 @@ import {Children} from 'react';
 import {View} from 'react-native';
 import {Card} from './Card';
 
-export function Divider() {
+function Divider() {
   return <View className="mx-4 h-px bg-border" />;
 }
 

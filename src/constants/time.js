@@ -5,4 +5,3 @@ export const DAY_MS = 24 * HOUR_MS;
 
 export const SECONDS_PER_MINUTE = 60;
 export const MINUTES_PER_HOUR = 60;
-export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;

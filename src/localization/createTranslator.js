@@ -62,7 +62,6 @@ export function createTranslator({locale, is24HourFormat}) {
 
   return {
     i18n,
-    locale,
     t,
     formatDate,
     formatMinutes,

@@ -3,7 +3,7 @@ import {after, before} from 'node:test';
 import {startPreviewBrowser} from '../../dev/preview/startPreviewBrowser.mjs';
 
 /** Wide enough for the control panel to be open beside the phone. */
-export const DESKTOP_VIEWPORT = {width: 1000, height: 900};
+const DESKTOP_VIEWPORT = {width: 1000, height: 900};
 export const PHONE_VIEWPORT = {width: 360, height: 640};
 
 /**
